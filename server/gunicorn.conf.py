@@ -1,0 +1,10 @@
+import os
+
+wsgi_app = "wsgi:app"
+bind = f"{os.environ.get('BIND_ADDRESS', '0.0.0.0')}:{os.environ.get('PORT', '8000')}"
+worker_class = "gevent"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_connections = 2000
+keepalive = 75
+# Open WebSockets never finish by themselves; the app reconnects after a restart.
+graceful_timeout = 5

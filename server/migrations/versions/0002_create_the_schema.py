@@ -1,0 +1,230 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "clubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_clubs_invite_code")),
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_table(
+        "certification_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_certification_types_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certification_types")),
+        sa.UniqueConstraint("club_id", "name", name=op.f("uq_certification_types_club_id_name")),
+    )
+    op.create_table(
+        "lanes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "discipline",
+            sa.Enum(
+                "air_rifle_10m",
+                "air_pistol_10m",
+                "pistol_25m",
+                "rifle_prone_50m",
+                "rifle_three_positions_50m",
+                "other_decimal",
+                "other_integer",
+                name="disciplinekey",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("fee_cents >= 0", name=op.f("ck_lanes_fee_not_negative")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_lanes_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lanes")),
+    )
+    op.create_index(op.f("ix_lanes_club_id"), "lanes", ["club_id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", "fr", "es", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date_of_birth", sa.Date(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("emergency_contact_name", sa.Text(), nullable=False),
+        sa.Column("emergency_contact_phone", sa.Text(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["uploads.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "athlete_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("athlete_id", sa.Uuid(), nullable=False),
+        sa.Column("is_guardian", sa.Boolean(), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["athlete_id"], ["users.id"], name=op.f("fk_athlete_links_athlete_id")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_athlete_links_club_id")),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_athlete_links_follower_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_athlete_links")),
+        sa.UniqueConstraint(
+            "follower_id",
+            "club_id",
+            "athlete_id",
+            name=op.f("uq_athlete_links_follower_id_club_id_athlete_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_athlete_links_athlete_id"), "athlete_links", ["athlete_id"], unique=False
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+        sa.UniqueConstraint(
+            "refresh_token_hash", name=op.f("uq_device_sessions_refresh_token_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_groups_club_id")),
+        sa.ForeignKeyConstraint(["coach_id"], ["users.id"], name=op.f("fk_groups_coach_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_index(op.f("ix_groups_club_id"), "groups", ["club_id"], unique=False)
+    op.create_index(op.f("ix_groups_coach_id"), "groups", ["coach_id"], unique=False)
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "roles",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "organizer",
+                    "coach",
+                    "athlete",
+                    "follower",
+                    "seller",
+                    name="role",
+                    native_enum=False,
+                    length=40,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "guest",
+                "suspended",
+                name="membershipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_since", sa.Date(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("club_id", "user_id", name=op.f("uq_memberships_club_id_user_id")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "group_members",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_group_members_user_id")),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
+    )
+    op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
+    op.drop_table("group_members")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_groups_coach_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_club_id"), table_name="groups")
+    op.drop_table("groups")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_athlete_links_athlete_id"), table_name="athlete_links")
+    op.drop_table("athlete_links")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_lanes_club_id"), table_name="lanes")
+    op.drop_table("lanes")
+    op.drop_table("certification_types")
+    op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
+    op.drop_table("uploads")
+    op.drop_table("clubs")

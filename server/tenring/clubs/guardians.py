@@ -1,0 +1,38 @@
+"""Guardian links that are in force: approved, and the athlete is still a minor."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload
+
+from tenring.clubs.models import AthleteLink
+from tenring.extensions import db
+
+
+def list_dependent_links(guardian_id: UUID) -> list[AthleteLink]:
+    """List the links to the children of `guardian_id`, in all clubs."""
+    return _list_guardian_links(AthleteLink.follower_id == guardian_id)
+
+
+def list_dependent_ids(club_id: UUID, guardian_id: UUID) -> set[UUID]:
+    return {
+        link.athlete_id for link in list_dependent_links(guardian_id) if link.club_id == club_id
+    }
+
+
+def list_guardian_ids(club_id: UUID, athlete_ids: Collection[UUID]) -> set[UUID]:
+    links = _list_guardian_links(
+        AthleteLink.club_id == club_id, AthleteLink.athlete_id.in_(athlete_ids)
+    )
+    return {link.follower_id for link in links}
+
+
+def _list_guardian_links(*conditions: ColumnElement[bool]) -> list[AthleteLink]:
+    links = db.session.scalars(
+        select(AthleteLink)
+        .options(joinedload(AthleteLink.athlete), joinedload(AthleteLink.club))
+        .where(AthleteLink.is_guardian, AthleteLink.approved_at.is_not(None), *conditions)
+        .order_by(AthleteLink.created_at)
+    )
+    return [link for link in links if link.athlete.is_minor_on(link.club.today)]

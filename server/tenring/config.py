@@ -1,0 +1,73 @@
+"""Flask configuration, read from environment variables."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+from sqlalchemy import make_url
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "PUBLIC_URL", "UPLOAD_DIRECTORY")
+MAX_REQUEST_BYTES = 21 * 1024 * 1024
+REDIS_TIMEOUT_SECONDS = 1
+
+
+class ConfigurationError(Exception):
+    pass
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    missing_variables = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_variables:
+        raise ConfigurationError(f"missing environment variables: {', '.join(missing_variables)}")
+
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
+        "UPLOAD_DIRECTORY": Path(environment["UPLOAD_DIRECTORY"]).resolve(),
+        "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
+        "API_TITLE": "Tenring",
+        "API_VERSION": "1",
+        "OPENAPI_VERSION": "3.0.3",
+        **_load_database_config(environment["DATABASE_URL"]),
+        **_load_redis_config(environment["REDIS_URL"]),
+    }
+
+
+def _load_database_config(database_url: str) -> dict[str, Any]:
+    return {
+        "SQLALCHEMY_DATABASE_URI": make_url(database_url).set(drivername="postgresql+psycopg"),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            "hide_parameters": True,
+            # JIT compilation takes longer than any query that this server runs.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+        },
+    }
+
+
+def _load_redis_config(redis_url: str) -> dict[str, Any]:
+    timeouts = {
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    return {
+        "SOCKETIO": {
+            "async_mode": "gevent",
+            "message_queue": redis_url,
+            # Redis channels ignore the database number, so the channel name includes it.
+            "channel": f"tenring{urlsplit(redis_url).path}",
+        },
+        "CELERY": {
+            "broker_url": redis_url,
+            "broker_connection_max_retries": None,
+            "broker_transport_options": {"max_retries": 0, **timeouts},
+            "task_ignore_result": True,
+        },
+        "RATELIMIT_STORAGE_URI": redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": timeouts,
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+    }

@@ -1,0 +1,55 @@
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from tenring.core.errors import ConflictError, NotFoundError
+from tenring.core.models import Entity
+from tenring.extensions import db
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def get_entity(model: type[EntityT], entity_id: UUID) -> EntityT:
+    return _require_found(db.session.get(model, entity_id), model, entity_id)
+
+
+def lock_entity(model: type[EntityT], entity_id: UUID) -> EntityT:
+    """Lock the row `FOR NO KEY UPDATE` until the transaction ends, and re-read its columns."""
+    statement = (
+        select(model)
+        .where(model.id == entity_id)
+        .with_for_update(key_share=True, of=model)
+        .execution_options(populate_existing=True)
+    )
+    return _require_found(db.session.scalar(statement), model, entity_id)
+
+
+def find_replayed_entity(
+    model: type[EntityT],
+    entity_id: UUID,
+    owner_column: InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None],
+    owner_id: UUID,
+) -> EntityT | None:
+    """Return the row that an earlier request created with this client-generated `entity_id`.
+
+    Call it before taking any row lock. Concurrent requests with one id run in sequence.
+    """
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(entity_id), 0))))
+    entity = db.session.get(model, entity_id)
+    if entity and getattr(entity, owner_column.key) != owner_id:
+        raise ConflictError("id_conflict", f"{model.__name__} id={entity_id} has another owner")
+    return entity
+
+
+def _require_found(entity: EntityT | None, model: type[EntityT], entity_id: UUID) -> EntityT:
+    if entity is None:
+        raise NotFoundError("not_found", f"{model.__name__} id={entity_id} does not exist")
+    return entity
+
+
+def assign_values(entity: Entity, values: dict[str, object]) -> None:
+    """Copy validated request values to the columns of the same name."""
+    for name, value in values.items():
+        setattr(entity, name, value)

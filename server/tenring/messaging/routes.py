@@ -1,0 +1,3 @@
+from tenring.core.blueprint import ApiBlueprint
+
+blueprints: list[ApiBlueprint] = []
