@@ -1,0 +1,7 @@
+import HomeScreen from './screens/HomeScreen';
+
+export default {
+  tabs: {
+    Home: { screen: HomeScreen, linking: '' },
+  },
+};

@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const liveSlice = createSlice({ name: 'live', initialState: {}, reducers: {} });
+
+export default liveSlice.reducer;

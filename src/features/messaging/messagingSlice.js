@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const messagingSlice = createSlice({ name: 'messaging', initialState: {}, reducers: {} });
+
+export default messagingSlice.reducer;

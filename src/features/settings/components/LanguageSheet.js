@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { OptionSheet } from '../../../components';
+import { LANGUAGE_NAMES } from '../../../i18n';
+import { changeLanguage } from '../settingsSlice';
+
+const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
+
+const LanguageSheet = ({ onClose }) => {
+  const { t, i18n } = useTranslation('settings');
+  const dispatch = useDispatch();
+  return (
+    <OptionSheet
+      title={t('language')}
+      options={OPTIONS}
+      value={i18n.language}
+      onChange={language => dispatch(changeLanguage(language))}
+      onClose={onClose}
+    />
+  );
+};
+
+export default LanguageSheet;

@@ -1,0 +1,7 @@
+import SettingsScreen from './screens/SettingsScreen';
+
+export default {
+  account: {
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+  },
+};

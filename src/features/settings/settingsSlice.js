@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { applyLanguage } from '../../i18n';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  // A null `language` follows the device.
+  initialState: { language: null, themeMode: 'system' },
+  reducers: {
+    setLanguage(state, { payload }) {
+      state.language = payload;
+    },
+    setThemeMode(state, { payload }) {
+      state.themeMode = payload;
+    },
+  },
+  selectors: {
+    selectLanguage: state => state.language,
+    selectThemeMode: state => state.themeMode,
+  },
+});
+
+export const { setThemeMode } = settingsSlice.actions;
+export const { selectLanguage, selectThemeMode } = settingsSlice.selectors;
+
+export const changeLanguage =
+  language =>
+  (dispatch, getState, { deviceLocale }) => {
+    dispatch(settingsSlice.actions.setLanguage(language));
+    return applyLanguage(language, deviceLocale.getCountry());
+  };
+
+export default settingsSlice.reducer;

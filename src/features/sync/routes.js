@@ -1,0 +1,7 @@
+import SyncQueueScreen from './screens/SyncQueueScreen';
+
+export default {
+  account: {
+    SyncQueue: { screen: SyncQueueScreen, linking: 'unsent-changes' },
+  },
+};

@@ -1,0 +1,15 @@
+import { useListOwnMembershipsQuery } from '../api';
+import { useDisciplines } from '../features/disciplines/hooks';
+import useAccountLocaleSync from '../features/settings/useAccountLocaleSync';
+import useLiveEvent from '../services/useLiveEvent';
+
+/** The background work of a signed-in session. It renders nothing. */
+const SessionEffects = () => {
+  const membershipsQuery = useListOwnMembershipsQuery();
+  useLiveEvent('membership.changed', () => membershipsQuery.refetch());
+  useDisciplines();
+  useAccountLocaleSync();
+  return null;
+};
+
+export default SessionEffects;
