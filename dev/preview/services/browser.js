@@ -1,0 +1,5 @@
+export default {
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener');
+  },
+};
