@@ -28,6 +28,11 @@ def list_guardian_ids(club_id: UUID, athlete_ids: Collection[UUID]) -> set[UUID]
     return {link.follower_id for link in links}
 
 
+def include_guardian_ids(club_id: UUID, athlete_ids: Collection[UUID]) -> set[UUID]:
+    """Return the athletes and their guardians: the recipients of a notification about them."""
+    return {*athlete_ids, *list_guardian_ids(club_id, athlete_ids)}
+
+
 def _list_guardian_links(*conditions: ColumnElement[bool]) -> list[AthleteLink]:
     links = db.session.scalars(
         select(AthleteLink)
