@@ -1,6 +1,6 @@
 """Flask configuration, read from environment variables."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "PUBLIC_URL", "UPLOAD_DIRECTORY")
 MAX_REQUEST_BYTES = 21 * 1024 * 1024
 REDIS_TIMEOUT_SECONDS = 1
+MAIL_PORT_BY_SECURITY = {"starttls": 587, "tls": 465, "none": 25}
 
 
 class ConfigurationError(Exception):
@@ -18,10 +19,7 @@ class ConfigurationError(Exception):
 
 
 def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
-    missing_variables = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
-    if missing_variables:
-        raise ConfigurationError(f"missing environment variables: {', '.join(missing_variables)}")
-
+    _require_variables(environment, REQUIRED_VARIABLES)
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
@@ -34,7 +32,14 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "OPENAPI_VERSION": "3.0.3",
         **_load_database_config(environment["DATABASE_URL"]),
         **_load_redis_config(environment["REDIS_URL"]),
+        **_load_mail_config(environment),
     }
+
+
+def _require_variables(environment: Mapping[str, str], names: Iterable[str]) -> None:
+    missing_names = [name for name in names if not environment.get(name)]
+    if missing_names:
+        raise ConfigurationError(f"missing environment variables: {', '.join(missing_names)}")
 
 
 def _load_database_config(database_url: str) -> dict[str, Any]:
@@ -70,4 +75,24 @@ def _load_redis_config(redis_url: str) -> dict[str, Any]:
         "RATELIMIT_STORAGE_URI": redis_url,
         "RATELIMIT_STORAGE_OPTIONS": timeouts,
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+    }
+
+
+def _load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    if not environment.get("MAIL_SERVER"):
+        return {"MAIL_SERVER": None}
+    _require_variables(environment, ["MAIL_SENDER"])
+    security = environment.get("MAIL_SECURITY", "starttls")
+    if security not in MAIL_PORT_BY_SECURITY:
+        raise ConfigurationError(
+            f"MAIL_SECURITY={security} is not one of {', '.join(MAIL_PORT_BY_SECURITY)}"
+        )
+    return {
+        "MAIL_SERVER": environment["MAIL_SERVER"],
+        "MAIL_PORT": int(environment.get("MAIL_PORT", MAIL_PORT_BY_SECURITY[security])),
+        "MAIL_USE_TLS": security == "starttls",
+        "MAIL_USE_SSL": security == "tls",
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
     }
