@@ -34,6 +34,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
     op.create_table(
+        "booking_policies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("horizon_days", sa.Integer(), nullable=False),
+        sa.Column("max_upcoming_bookings", sa.Integer(), nullable=True),
+        sa.Column("refund_cutoff_hours", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_booking_policies_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_policies")),
+        sa.UniqueConstraint("club_id", name=op.f("uq_booking_policies_club_id")),
+    )
+    op.create_table(
         "certification_types",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -67,6 +81,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("fee_cents >= 0", name=op.f("ck_lanes_fee_not_negative")),
@@ -74,6 +89,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lanes")),
     )
     op.create_index(op.f("ix_lanes_club_id"), "lanes", ["club_id"], unique=False)
+    op.create_table(
+        "opening_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.Integer(), nullable=False),
+        sa.Column("closes_at", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "0 <= opens_at AND opens_at < closes_at AND closes_at <= 1440",
+            name=op.f("ck_opening_periods_within_one_day"),
+        ),
+        sa.CheckConstraint("weekday BETWEEN 1 AND 7", name=op.f("ck_opening_periods_iso_weekday")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_opening_periods_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_opening_periods")),
+    )
+    op.create_index(
+        op.f("ix_opening_periods_club_id"), "opening_periods", ["club_id"], unique=False
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -155,6 +189,45 @@ def upgrade() -> None:
     op.create_index(op.f("ix_groups_club_id"), "groups", ["club_id"], unique=False)
     op.create_index(op.f("ix_groups_coach_id"), "groups", ["coach_id"], unique=False)
     op.create_table(
+        "lane_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "member",
+                "licensed",
+                "certification",
+                name="lanerulekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("certification_type_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'certification') = (certification_type_id IS NOT NULL)",
+            name=op.f("ck_lane_rules_certification_has_type"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["certification_type_id"],
+            ["certification_types.id"],
+            name=op.f("fk_lane_rules_certification_type_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["lane_id"], ["lanes.id"], name=op.f("fk_lane_rules_lane_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lane_rules")),
+    )
+    op.create_index(
+        op.f("ix_lane_rules_certification_type_id"),
+        "lane_rules",
+        ["certification_type_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_lane_rules_lane_id"), "lane_rules", ["lane_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -214,6 +287,9 @@ def downgrade() -> None:
     op.drop_table("group_members")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_lane_rules_lane_id"), table_name="lane_rules")
+    op.drop_index(op.f("ix_lane_rules_certification_type_id"), table_name="lane_rules")
+    op.drop_table("lane_rules")
     op.drop_index(op.f("ix_groups_coach_id"), table_name="groups")
     op.drop_index(op.f("ix_groups_club_id"), table_name="groups")
     op.drop_table("groups")
@@ -222,9 +298,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_athlete_links_athlete_id"), table_name="athlete_links")
     op.drop_table("athlete_links")
     op.drop_table("users")
+    op.drop_index(op.f("ix_opening_periods_club_id"), table_name="opening_periods")
+    op.drop_table("opening_periods")
     op.drop_index(op.f("ix_lanes_club_id"), table_name="lanes")
     op.drop_table("lanes")
     op.drop_table("certification_types")
+    op.drop_table("booking_policies")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
     op.drop_table("clubs")
