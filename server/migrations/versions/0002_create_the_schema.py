@@ -22,6 +22,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_clubs_invite_code")),
     )
     op.create_table(
+        "mail_outbox",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", "fr", "es", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_outbox")),
+    )
+    op.create_index(
+        op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -89,6 +110,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_lanes")),
     )
     op.create_index(op.f("ix_lanes_club_id"), "lanes", ["club_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bookings",
+                "tournaments",
+                "training",
+                "messages",
+                "payments",
+                "orders",
+                "club",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("titles", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("bodies", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_notifications_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_club_id"), "notifications", ["club_id"], unique=False)
     op.create_table(
         "opening_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -189,6 +239,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_groups_club_id"), "groups", ["club_id"], unique=False)
     op.create_index(op.f("ix_groups_coach_id"), "groups", ["coach_id"], unique=False)
     op.create_table(
+        "inbox_entries",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_inbox_entries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_inbox_entries_user_id")),
+        sa.PrimaryKeyConstraint("notification_id", "user_id", name=op.f("pk_inbox_entries")),
+    )
+    op.create_index(
+        op.f("ix_inbox_entries_user_id_created_at_notification_id"),
+        "inbox_entries",
+        ["user_id", "created_at", "notification_id"],
+        unique=False,
+    )
+    op.create_table(
         "lane_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lane_id", sa.Uuid(), nullable=False),
@@ -270,6 +341,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bookings",
+                "tournaments",
+                "training",
+                "messages",
+                "payments",
+                "orders",
+                "club",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -285,11 +382,16 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_table("group_members")
+    op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_lane_rules_lane_id"), table_name="lane_rules")
     op.drop_index(op.f("ix_lane_rules_certification_type_id"), table_name="lane_rules")
     op.drop_table("lane_rules")
+    op.drop_index(
+        op.f("ix_inbox_entries_user_id_created_at_notification_id"), table_name="inbox_entries"
+    )
+    op.drop_table("inbox_entries")
     op.drop_index(op.f("ix_groups_coach_id"), table_name="groups")
     op.drop_index(op.f("ix_groups_club_id"), table_name="groups")
     op.drop_table("groups")
@@ -300,10 +402,14 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_opening_periods_club_id"), table_name="opening_periods")
     op.drop_table("opening_periods")
+    op.drop_index(op.f("ix_notifications_club_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_lanes_club_id"), table_name="lanes")
     op.drop_table("lanes")
     op.drop_table("certification_types")
     op.drop_table("booking_policies")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_index(op.f("ix_mail_outbox_next_attempt_at"), table_name="mail_outbox")
+    op.drop_table("mail_outbox")
     op.drop_table("clubs")
