@@ -3,12 +3,24 @@ from typing import Any
 
 import flask
 import flask_smorest
-from marshmallow import Schema
+from marshmallow import EXCLUDE, Schema
+from webargs.flaskparser import FlaskParser
 
 from tenring.core.schemas import to_camel_case
 
+MAX_JSON_BYTES = 1024 * 1024
+
 View = Callable[..., Any]
 ViewDecorator = Callable[[View], View]
+
+
+class RequestParser(FlaskParser):
+    def load_json(self, req: flask.Request, schema: Schema) -> Any:
+        req.max_content_length = MAX_JSON_BYTES
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError):
+            flask.abort(400, "JSON body exceeds the nesting or integer length limit")
 
 
 class ApiBlueprint(flask_smorest.Blueprint):  # type: ignore[misc]
@@ -16,6 +28,8 @@ class ApiBlueprint(flask_smorest.Blueprint):  # type: ignore[misc]
 
     A write refetches the app's reads that share a tag; `route(..., tags=[...])` overrides them.
     """
+
+    ARGUMENTS_PARSER = RequestParser(unknown=EXCLUDE)
 
     def route(self, rule: str, **options: Any) -> ViewDecorator:
         """Register an API route. The view's name becomes its `operationId` and hook name."""
