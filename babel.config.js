@@ -4,7 +4,9 @@ module.exports = {
   overrides: [
     {
       test: filename => filename === require.resolve('./index.js'),
-      plugins: [['module:react-native-dotenv', { allowlist: ['API_URL', 'SENTRY_DSN'] }]],
+      plugins: [
+        ['module:react-native-dotenv', { allowlist: ['API_URL', 'SENTRY_DSN'], quiet: true }],
+      ],
     },
   ],
 };

@@ -7,6 +7,6 @@ module.exports = {
   clearMocks: true,
   testTimeout: 60_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@native-html|@reduxjs|react-redux|immer|uuid|stringify-entities|character-entities))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|@native-html|@notifee|@reduxjs|react-redux|immer|uuid|stringify-entities|character-entities))',
   ],
 };

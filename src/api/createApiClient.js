@@ -5,6 +5,14 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 const isUnauthorized = error => error.response?.data?.code === 'unauthorized';
 
+// A Wi-Fi sign-in page answers any request with 200, which must not count as saved.
+const rejectWebPage = response => {
+  if (response.headers['content-type']?.startsWith('text/html')) {
+    throw new Error('Expected an API response, received content-type=text/html');
+  }
+  return response;
+};
+
 /** Returns the axios instance, and the token refresh that it shares with the live socket. */
 const createApiClient = ({ baseUrl, tokenStore, onSessionRejected }) => {
   const http = axios.create({
@@ -44,7 +52,7 @@ const createApiClient = ({ baseUrl, tokenStore, onSessionRejected }) => {
     return config;
   });
 
-  http.interceptors.response.use(undefined, async error => {
+  http.interceptors.response.use(rejectWebPage, async error => {
     if (!isUnauthorized(error) || error.config.skipRefresh || !tokenStore.getTokens()) {
       throw error;
     }

@@ -3,6 +3,8 @@ export { default as Text } from './Text';
 export { default as GoldSurface } from './brand/GoldSurface';
 export { default as Logo } from './brand/Logo';
 export { default as Rings } from './brand/Rings';
+export { default as BarChart } from './charts/BarChart';
+export { default as TrendChart } from './charts/TrendChart';
 export { default as Button } from './controls/Button';
 export { default as Chip } from './controls/Chip';
 export { default as ChipBar } from './controls/ChipBar';

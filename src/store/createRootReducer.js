@@ -8,6 +8,7 @@ import liveReducer from '../features/live/liveSlice';
 import cartReducer from '../features/marketplace/cartSlice';
 import messagingReducer from '../features/messaging/messagingSlice';
 import practiceReducer from '../features/practice/practiceSlice';
+import scoringReducer from '../features/scoring/scoringSlice';
 import settingsReducer from '../features/settings/settingsSlice';
 import syncQueueReducer from '../features/sync/syncQueueSlice';
 import { clearUserData } from './sessionActions';
@@ -45,6 +46,7 @@ const createRootReducer = ({ storage, crashReporter }) => {
     live: persistSlice('live', liveReducer),
     messaging: persistSlice('messaging', resetOnSignOut(messagingReducer)),
     practice: persistSlice('practice', resetOnSignOut(practiceReducer)),
+    scoring: persistSlice('scoring', resetOnSignOut(scoringReducer)),
     settings: persistSlice('settings', settingsReducer),
     syncQueue: syncQueueReducer,
   });

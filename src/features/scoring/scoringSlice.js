@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const scoringSlice = createSlice({ name: 'scoring', initialState: {}, reducers: {} });
+
+export default scoringSlice.reducer;
