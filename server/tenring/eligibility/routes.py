@@ -1,3 +1,3 @@
-from tenring.core.blueprint import ApiBlueprint
+from tenring.eligibility.waivers import signature_routes
 
-blueprints: list[ApiBlueprint] = []
+blueprints = [signature_routes.blueprint]
