@@ -67,6 +67,8 @@ class Membership(Entity):
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
     member_since: Mapped[date]
     expires_on: Mapped[date | None]
+    # Where the club reaches a person without a login. Siblings may share one address.
+    contact_email: Mapped[str | None]
 
     club: Mapped[Club] = relationship(lazy="joined", innerjoin=True)
     user: Mapped[User] = relationship()
@@ -74,6 +76,20 @@ class Membership(Entity):
     def has_role(self, *roles: Role) -> bool:
         """Return whether the membership has at least one of `roles`."""
         return any(role in self.roles for role in roles)
+
+
+class ProfileInvitation(Entity):
+    """A single-use token with which someone claims the profile of a person without a login."""
+
+    __tablename__ = "profile_invitations"
+
+    membership_id: Mapped[UUID] = mapped_column(
+        ForeignKey("memberships.id", ondelete="CASCADE"), index=True
+    )
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+    membership: Mapped[Membership] = relationship()
 
 
 class AthleteLink(Entity):
@@ -87,6 +103,9 @@ class AthleteLink(Entity):
     athlete_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     is_guardian: Mapped[bool] = mapped_column(default=False)
     approved_at: Mapped[datetime | None]
+    # The two approvals that the first guardian of a minor with a login needs.
+    has_organizer_approval: Mapped[bool] = mapped_column(default=False)
+    has_athlete_approval: Mapped[bool] = mapped_column(default=False)
 
     club: Mapped[Club] = relationship()
     follower: Mapped[User] = relationship(foreign_keys=follower_id)

@@ -57,3 +57,11 @@ class MembershipSchema(BaseSchema):
 class OwnMembershipSchema(BaseSchema):
     membership = fields.Nested(MembershipSchema, required=True)
     dependents = fields.List(fields.Nested(PersonSchema), required=True)
+
+
+class CertificationTypeNameSchema(BaseSchema):
+    name = Text(required=True)
+
+
+class CertificationTypeSchema(CertificationTypeNameSchema):
+    id = fields.UUID(required=True)

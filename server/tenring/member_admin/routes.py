@@ -1,3 +1,4 @@
-from tenring.core.blueprint import ApiBlueprint
+from tenring.member_admin.certification_types import routes as certification_types
+from tenring.member_admin.members import routes as members
 
-blueprints: list[ApiBlueprint] = []
+blueprints = [certification_types.blueprint, members.blueprint]
