@@ -183,6 +183,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "waiver_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.Column("valid_months", sa.Integer(), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "valid_months > 0", name=op.f("ck_waiver_templates_valid_months_positive")
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_waiver_templates_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waiver_templates")),
+    )
+    op.create_index(
+        op.f("ix_waiver_templates_club_id"), "waiver_templates", ["club_id"], unique=False
+    )
+    op.create_table(
         "athlete_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -209,6 +230,56 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_athlete_links_athlete_id"), "athlete_links", ["athlete_id"], unique=False
     )
+    op.create_table(
+        "certifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("certification_type_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_on", sa.Date(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("is_sign_off", sa.Boolean(), nullable=False),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "verified",
+                "pending",
+                "rejected",
+                "expired",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("review_note", sa.Text(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "expires_on >= issued_on", name=op.f("ck_certifications_expiry_not_before_issue")
+        ),
+        sa.ForeignKeyConstraint(
+            ["certification_type_id"],
+            ["certification_types.id"],
+            name=op.f("fk_certifications_certification_type_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["uploads.id"], name=op.f("fk_certifications_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_certifications_reviewer_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_certifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_certifications")),
+    )
+    op.create_index(
+        op.f("ix_certifications_certification_type_id_review_status"),
+        "certifications",
+        ["certification_type_id", "review_status"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_certifications_file_id"), "certifications", ["file_id"], unique=False)
+    op.create_index(op.f("ix_certifications_user_id"), "certifications", ["user_id"], unique=False)
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -299,6 +370,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lane_rules_lane_id"), "lane_rules", ["lane_id"], unique=False)
     op.create_table(
+        "licenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expiry_warned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["file_id"], ["uploads.id"], name=op.f("fk_licenses_file_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_licenses_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_licenses")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_licenses_user_id")),
+    )
+    op.create_index(op.f("ix_licenses_expires_on"), "licenses", ["expires_on"], unique=False)
+    op.create_index(op.f("ix_licenses_file_id"), "licenses", ["file_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -367,6 +458,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
     )
     op.create_table(
+        "waiver_versions",
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["uploads.id"], name=op.f("fk_waiver_versions_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["waiver_templates.id"], name=op.f("fk_waiver_versions_template_id")
+        ),
+        sa.PrimaryKeyConstraint("template_id", "version", name=op.f("pk_waiver_versions")),
+    )
+    op.create_index(
+        op.f("ix_waiver_versions_file_id"), "waiver_versions", ["file_id"], unique=False
+    )
+    op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -377,14 +485,118 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
     )
     op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
+    op.create_table(
+        "license_reviews",
+        sa.Column("license_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "verified",
+                "pending",
+                "rejected",
+                "expired",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_license_reviews_club_id")),
+        sa.ForeignKeyConstraint(
+            ["license_id"],
+            ["licenses.id"],
+            name=op.f("fk_license_reviews_license_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_license_reviews_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("license_id", "club_id", name=op.f("pk_license_reviews")),
+    )
+    op.create_index(
+        op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
+    )
+    op.create_table(
+        "waiver_signatures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("signer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("digital", "paper", name="signaturemethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("signed_name", sa.Text(), nullable=False),
+        sa.Column("signed_on", sa.Date(), nullable=False),
+        sa.Column("pdf_sha256", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["uploads.id"], name=op.f("fk_waiver_signatures_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["signer_id"], ["users.id"], name=op.f("fk_waiver_signatures_signer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id", "version"],
+            ["waiver_versions.template_id", "waiver_versions.version"],
+            name=op.f("fk_waiver_signatures_template_id_version"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["waiver_templates.id"], name=op.f("fk_waiver_signatures_template_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_waiver_signatures_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waiver_signatures")),
+    )
+    op.create_index(
+        op.f("ix_waiver_signatures_file_id"), "waiver_signatures", ["file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_waiver_signatures_signer_id"), "waiver_signatures", ["signer_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_waiver_signatures_template_id_version_signed_on_user_id"),
+        "waiver_signatures",
+        ["template_id", "version", "signed_on", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_waiver_signatures_user_id_template_id"),
+        "waiver_signatures",
+        ["user_id", "template_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_waiver_signatures_user_id_template_id"), table_name="waiver_signatures")
+    op.drop_index(
+        op.f("ix_waiver_signatures_template_id_version_signed_on_user_id"),
+        table_name="waiver_signatures",
+    )
+    op.drop_index(op.f("ix_waiver_signatures_signer_id"), table_name="waiver_signatures")
+    op.drop_index(op.f("ix_waiver_signatures_file_id"), table_name="waiver_signatures")
+    op.drop_table("waiver_signatures")
+    op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
+    op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_table("group_members")
+    op.drop_index(op.f("ix_waiver_versions_file_id"), table_name="waiver_versions")
+    op.drop_table("waiver_versions")
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_licenses_file_id"), table_name="licenses")
+    op.drop_index(op.f("ix_licenses_expires_on"), table_name="licenses")
+    op.drop_table("licenses")
     op.drop_index(op.f("ix_lane_rules_lane_id"), table_name="lane_rules")
     op.drop_index(op.f("ix_lane_rules_certification_type_id"), table_name="lane_rules")
     op.drop_table("lane_rules")
@@ -397,8 +609,16 @@ def downgrade() -> None:
     op.drop_table("groups")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_certifications_user_id"), table_name="certifications")
+    op.drop_index(op.f("ix_certifications_file_id"), table_name="certifications")
+    op.drop_index(
+        op.f("ix_certifications_certification_type_id_review_status"), table_name="certifications"
+    )
+    op.drop_table("certifications")
     op.drop_index(op.f("ix_athlete_links_athlete_id"), table_name="athlete_links")
     op.drop_table("athlete_links")
+    op.drop_index(op.f("ix_waiver_templates_club_id"), table_name="waiver_templates")
+    op.drop_table("waiver_templates")
     op.drop_table("users")
     op.drop_index(op.f("ix_opening_periods_club_id"), table_name="opening_periods")
     op.drop_table("opening_periods")
