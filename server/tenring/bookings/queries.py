@@ -1,6 +1,7 @@
 """SQL conditions and loader options that the modules of this package share."""
 
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import joinedload
