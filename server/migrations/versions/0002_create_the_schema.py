@@ -211,6 +211,8 @@ def upgrade() -> None:
         sa.Column("athlete_id", sa.Uuid(), nullable=False),
         sa.Column("is_guardian", sa.Boolean(), nullable=False),
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_organizer_approval", sa.Boolean(), nullable=False),
+        sa.Column("has_athlete_approval", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["athlete_id"], ["users.id"], name=op.f("fk_athlete_links_athlete_id")
@@ -424,6 +426,7 @@ def upgrade() -> None:
         ),
         sa.Column("member_since", sa.Date(), nullable=False),
         sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("contact_email", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_memberships_club_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
@@ -521,6 +524,28 @@ def upgrade() -> None:
         op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
     )
     op.create_table(
+        "profile_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_profile_invitations_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile_invitations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_profile_invitations_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_profile_invitations_membership_id"),
+        "profile_invitations",
+        ["membership_id"],
+        unique=False,
+    )
+    op.create_table(
         "waiver_signatures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("template_id", sa.Uuid(), nullable=False),
@@ -585,6 +610,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waiver_signatures_signer_id"), table_name="waiver_signatures")
     op.drop_index(op.f("ix_waiver_signatures_file_id"), table_name="waiver_signatures")
     op.drop_table("waiver_signatures")
+    op.drop_index(op.f("ix_profile_invitations_membership_id"), table_name="profile_invitations")
+    op.drop_table("profile_invitations")
     op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
     op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
