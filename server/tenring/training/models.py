@@ -44,7 +44,16 @@ class PracticeSession(Entity):
     """Belongs to the athlete, not to a club."""
 
     __tablename__ = "practice_sessions"
-    __table_args__ = (Index(None, "user_id", "date", "created_at", "id"),)
+    __table_args__ = (
+        Index(
+            None,
+            "user_id",
+            "date",
+            "created_at",
+            "id",
+            postgresql_include=["discipline", "status", "total_tenths", "shot_count"],
+        ),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     lane_id: Mapped[UUID | None] = mapped_column(
