@@ -6,13 +6,15 @@ const { ROOT_DIRECTORY, SERVER_DIRECTORY } = require('./settings');
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mjs';
 
-const SERVER_COMMANDS = [
+const listServerCommands = ({ ports, previewUrl }) => [
   { name: 'api', command: 'gunicorn dev_wsgi:app', cwd: SERVER_DIRECTORY },
   {
     name: 'worker',
     command: 'celery --quiet --app tenring.worker worker --concurrency 1 --without-mingle',
     cwd: SERVER_DIRECTORY,
   },
+  { name: 'mail', command: `python -m mail_server ${ports.smtp} ${ports.inbox} ${previewUrl}` },
+  { name: 'oidc', command: `node dev/oidc/server.mjs ${ports.oidc}` },
 ];
 
 /** Creates, migrates and seeds the database, or exits with the reason. */
@@ -38,4 +40,4 @@ const runCommands = ({ environment }, commands) =>
     { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
   ).result.catch(() => process.exit(1));
 
-module.exports = { prepareDatabase, runCommands, SERVER_COMMANDS, VITE_CONFIG };
+module.exports = { listServerCommands, prepareDatabase, runCommands, VITE_CONFIG };

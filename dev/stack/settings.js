@@ -1,3 +1,4 @@
+const { randomUUID } = require('node:crypto');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
@@ -7,14 +8,16 @@ const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 
 const replacePath = (url, pathname) => Object.assign(new URL(url), { pathname }).href;
 
-const buildSettings = ({ name, ports, databaseUrl, redisUrl, publicUrl }) => {
+const buildSettings = ({ name, ports, databaseUrl, redisUrl, publicUrl, variables }) => {
   const dataDirectory = path.join(ROOT_DIRECTORY, '.cache', name);
   const apiUrl = publicUrl ?? `http://localhost:${ports.api}`;
+  const previewUrl = `http://localhost:${ports.preview}`;
   return {
     ports,
     dataDirectory,
     apiUrl,
-    previewUrl: `http://localhost:${ports.preview}`,
+    previewUrl,
+    inboxUrl: `http://127.0.0.1:${ports.inbox}`,
     environment: {
       ...process.env,
       PATH: [
@@ -25,13 +28,23 @@ const buildSettings = ({ name, ports, databaseUrl, redisUrl, publicUrl }) => {
       PYTHONPATH: [SERVER_DIRECTORY, path.join(ROOT_DIRECTORY, 'dev/server')].join(path.delimiter),
       DATABASE_URL: databaseUrl,
       REDIS_URL: redisUrl,
-      SECRET_KEY: 'development-secret-that-protects-nothing',
       PUBLIC_URL: apiUrl,
       UPLOAD_DIRECTORY: path.join(dataDirectory, 'uploads'),
       // The test logins are public, so the API leaves loopback only when a phone needs it.
       BIND_ADDRESS: publicUrl ? '0.0.0.0' : '127.0.0.1',
       PORT: String(ports.api),
       WEB_CONCURRENCY: '1',
+      MAIL_SERVER: '127.0.0.1',
+      MAIL_PORT: String(ports.smtp),
+      MAIL_SECURITY: 'none',
+      MAIL_SENDER: 'Tenring <no-reply@example.org>',
+      OIDC_ISSUER: `http://127.0.0.1:${ports.oidc}`,
+      OIDC_CLIENT_ID: 'tenring',
+      OIDC_CLIENT_SECRET: 'unchecked-by-the-local-provider',
+      OIDC_PROVIDER_NAME: 'Local ID',
+      // A phone keeps the default, a tenring:// URL.
+      ...(!publicUrl && { OIDC_APP_REDIRECT_URL: `${previewUrl}/oidc-result.html` }),
+      ...variables,
     },
   };
 };
@@ -42,6 +55,7 @@ const DEV_SETTINGS = buildSettings({
   databaseUrl: DATABASE_URL,
   redisUrl: REDIS_URL,
   publicUrl: process.env.API_URL,
+  variables: { SECRET_KEY: 'development-secret-that-protects-nothing' },
 });
 
 // Checkouts that run browser tests at the same time each set their own TEST_INSTANCE, 1 to 15.
@@ -59,6 +73,8 @@ const TEST_SETTINGS = buildSettings({
   },
   databaseUrl: replacePath(DATABASE_URL, `/tenring_e2e_${instance}`),
   redisUrl: replacePath(REDIS_URL, `/${instance}`),
+  // Rate limit counters are keyed by the secret, so those of an earlier run do not apply.
+  variables: { SECRET_KEY: randomUUID(), SIGN_UPS_PER_HOUR: '100000' },
 });
 
 module.exports = { DEV_SETTINGS, ROOT_DIRECTORY, SERVER_DIRECTORY, TEST_SETTINGS };

@@ -1,6 +1,6 @@
 // The stack of the browser tests: a freshly seeded database and a built preview.
 const path = require('node:path');
-const { prepareDatabase, runCommands, SERVER_COMMANDS, VITE_CONFIG } = require('./processes');
+const { listServerCommands, prepareDatabase, runCommands, VITE_CONFIG } = require('./processes');
 const { TEST_SETTINGS } = require('./settings');
 
 const viteOptions = `${VITE_CONFIG} --outDir "${path.join(TEST_SETTINGS.dataDirectory, 'preview')}"`;
@@ -8,7 +8,7 @@ const viteOptions = `${VITE_CONFIG} --outDir "${path.join(TEST_SETTINGS.dataDire
 prepareDatabase(TEST_SETTINGS, ['--reset']);
 
 runCommands(TEST_SETTINGS, [
-  ...SERVER_COMMANDS,
+  ...listServerCommands(TEST_SETTINGS),
   {
     name: 'preview',
     command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${TEST_SETTINGS.ports.preview} --strictPort`,

@@ -7,6 +7,7 @@ from flask import Flask
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from tenring.auth.federated.provider import init_provider
 from tenring.auth.login import init_login
 from tenring.blueprints import BLUEPRINTS
 from tenring.config import load_config
@@ -37,6 +38,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     limiter.init_app(app)
     mail.init_app(app)
     init_login(app)
+    init_provider(app)
     init_celery(app)
     _init_api(app)
     _init_socket(app)

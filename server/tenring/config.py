@@ -1,5 +1,6 @@
 """Flask configuration, read from environment variables."""
 
+import hashlib
 from collections.abc import Iterable, Mapping
 from datetime import timedelta
 from pathlib import Path
@@ -9,6 +10,7 @@ from urllib.parse import urlsplit
 from sqlalchemy import make_url
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "PUBLIC_URL", "UPLOAD_DIRECTORY")
+OIDC_VARIABLES = ("OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET", "OIDC_PROVIDER_NAME")
 MAX_REQUEST_BYTES = 21 * 1024 * 1024
 REDIS_TIMEOUT_SECONDS = 1
 MAIL_PORT_BY_SECURITY = {"starttls": 587, "tls": 465, "none": 25}
@@ -27,12 +29,17 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
+        # Only federated sign-in sets a cookie.
+        "SESSION_COOKIE_SAMESITE": "Lax",
+        "SESSION_COOKIE_SECURE": environment["PUBLIC_URL"].startswith("https://"),
         "API_TITLE": "Tenring",
         "API_VERSION": "1",
         "OPENAPI_VERSION": "3.0.3",
         **_load_database_config(environment["DATABASE_URL"]),
         **_load_redis_config(environment["REDIS_URL"]),
+        **_load_rate_limit_config(environment),
         **_load_mail_config(environment),
+        **_load_oidc_config(environment),
     }
 
 
@@ -78,6 +85,14 @@ def _load_redis_config(redis_url: str) -> dict[str, Any]:
     }
 
 
+def _load_rate_limit_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    return {
+        "SIGN_UP_RATE_LIMIT": f"{int(environment.get('SIGN_UPS_PER_HOUR', '300'))} per hour",
+        # Deployments that use the same Redis database keep separate counters.
+        "RATELIMIT_KEY_PREFIX": hashlib.sha256(environment["SECRET_KEY"].encode()).hexdigest()[:8],
+    }
+
+
 def _load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
     if not environment.get("MAIL_SERVER"):
         return {"MAIL_SERVER": None}
@@ -95,4 +110,14 @@ def _load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
         "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
         "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
+    }
+
+
+def _load_oidc_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    if not environment.get("OIDC_ISSUER"):
+        return {"OIDC_ISSUER": None}
+    _require_variables(environment, OIDC_VARIABLES)
+    return {
+        **{name: environment[name] for name in OIDC_VARIABLES},
+        "OIDC_APP_REDIRECT_URL": environment.get("OIDC_APP_REDIRECT_URL", "tenring://oidc-result"),
     }

@@ -22,16 +22,21 @@ class Password(fields.String):
         super().__init__(validate=[length_validator, validate_storable_text], **kwargs)
 
 
-class SignUpSchema(BaseSchema):
-    name = Text(required=True)
+class AccountEmailSchema(BaseSchema):
     email = EmailAddress(required=True)
-    password = Password(required=True)
+
+
+class NewProfileSchema(BaseSchema):
+    name = Text(required=True)
     date_of_birth = CalendarDate(required=True)
     locale = fields.Enum(Locale, by_value=True, load_default=Locale.ENGLISH)
 
 
-class SignInSchema(BaseSchema):
-    email = EmailAddress(required=True)
+class SignUpSchema(AccountEmailSchema, NewProfileSchema):
+    password = Password(required=True)
+
+
+class SignInSchema(AccountEmailSchema):
     password = Password(min_length=1, required=True)
 
 
@@ -46,3 +51,13 @@ class AccessTokenSchema(BaseSchema):
 class SessionSchema(AccessTokenSchema):
     refresh_token = fields.String(required=True)
     user = fields.Nested(UserSchema, required=True)
+
+
+class PasswordResetSchema(BaseSchema):
+    token = Text(required=True)
+    new_password = Password(required=True)
+
+
+class PasswordChangeSchema(BaseSchema):
+    password = Password(min_length=1, required=True)
+    new_password = Password(required=True)

@@ -12,17 +12,23 @@ from tenring.users.models import User
 
 
 def create_account(
-    name: str, email: str, password: str, date_of_birth: date, locale: Locale
+    name: str, email: str, password: str | None, date_of_birth: date, locale: Locale
 ) -> User:
+    """`password` is None for an account that signs in through the OIDC provider."""
     require_account_age(date_of_birth)
-    user = User(name=name, date_of_birth=date_of_birth, locale=locale)
+    password_hash = None if password is None else hash_password(password)
+    user = User(name=name, date_of_birth=date_of_birth, locale=locale, password_hash=password_hash)
     db.session.add(user)
-    add_credentials(user, email, password)
+    assign_email(user, email)
     return user
 
 
 def add_credentials(user: User, email: str, password: str) -> None:
     user.password_hash = hash_password(password)
+    assign_email(user, email)
+
+
+def assign_email(user: User, email: str) -> None:
     user.email = email
     try:
         db.session.flush()

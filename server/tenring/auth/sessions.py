@@ -4,7 +4,7 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
@@ -66,14 +66,27 @@ def revoke_session(refresh_token: str) -> None:
     )
 
 
-def find_user_by_access_token(access_token: str) -> User | None:
+def revoke_user_sessions(user_id: UUID, *, except_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(DeviceSession).where(
+            DeviceSession.user_id == user_id, DeviceSession.id.is_distinct_from(except_session_id)
+        )
+    )
+
+
+def decode_session_id(access_token: str) -> UUID | None:
+    """Return None for a malformed, forged or expired token."""
     try:
-        claims = decode_token(access_token)
+        return UUID(decode_token(access_token)["sid"])
     except (JWTExtendedException, PyJWTError):
         return None
-    return db.session.scalar(
-        select(User).join(DeviceSession).where(DeviceSession.id == claims["sid"])
-    )
+
+
+def find_user_by_access_token(access_token: str) -> User | None:
+    session_id = decode_session_id(access_token)
+    if session_id is None:
+        return None
+    return db.session.scalar(select(User).join(DeviceSession).where(DeviceSession.id == session_id))
 
 
 def _issue_access_token(session: DeviceSession) -> str:

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from uuid import UUID
 
 from flask_login import UserMixin
@@ -31,6 +31,15 @@ class User(Entity, UserMixin):  # type: ignore[misc]
     @property
     def has_login(self) -> bool:
         return self.email is not None
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def is_minor(self) -> bool:
+        """For rules outside any club; a club's rules use `is_minor_on(club.today)`."""
+        return self.is_minor_on(datetime.now(UTC).date())
 
     def is_minor_on(self, day: date) -> bool:
         """An unknown birth date counts as a minor."""
