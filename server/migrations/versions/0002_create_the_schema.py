@@ -299,6 +299,26 @@ def upgrade() -> None:
         op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
     )
     op.create_table(
+        "drills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("video_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_drills_author_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_drills_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drills")),
+    )
+    op.create_index(op.f("ix_drills_author_id"), "drills", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_drills_club_id_created_at_id"),
+        "drills",
+        ["club_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -461,6 +481,61 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
     )
     op.create_table(
+        "practice_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "discipline",
+            sa.Enum(
+                "air_rifle_10m",
+                "air_pistol_10m",
+                "pistol_25m",
+                "rifle_prone_50m",
+                "rifle_three_positions_50m",
+                "other_decimal",
+                "other_integer",
+                name="disciplinekey",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("ongoing", "finished", name="practicestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("series_count", sa.Integer(), nullable=False),
+        sa.Column("series", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("total_tenths", sa.Integer(), nullable=False),
+        sa.Column("shot_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lane_id"],
+            ["lanes.id"],
+            name=op.f("fk_practice_sessions_lane_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_practice_sessions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_practice_sessions")),
+    )
+    op.create_index(
+        op.f("ix_practice_sessions_lane_id"), "practice_sessions", ["lane_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_practice_sessions_user_id_date_created_at_id"),
+        "practice_sessions",
+        ["user_id", "date", "created_at", "id"],
+        unique=False,
+        postgresql_include=["discipline", "status", "total_tenths", "shot_count"],
+    )
+    op.create_table(
         "waiver_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -477,6 +552,87 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_waiver_versions_file_id"), "waiver_versions", ["file_id"], unique=False
     )
+    op.create_table(
+        "attendance_records",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "present",
+                "absent",
+                "excused",
+                name="attendancestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_attendance_records_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attendance_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("group_id", "date", "user_id", name=op.f("pk_attendance_records")),
+    )
+    op.create_index(
+        op.f("ix_attendance_records_user_id_date"),
+        "attendance_records",
+        ["user_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "drill_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("drill_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["users.id"], name=op.f("fk_drill_assignments_coach_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["drill_id"],
+            ["drills.id"],
+            name=op.f("fk_drill_assignments_drill_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_drill_assignments_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drill_assignments")),
+        sa.UniqueConstraint(
+            "drill_id", "user_id", name=op.f("uq_drill_assignments_drill_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_drill_assignments_user_id"), "drill_assignments", ["user_id"], unique=False
+    )
+    op.create_table(
+        "drill_images",
+        sa.Column("drill_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["drill_id"], ["drills.id"], name=op.f("fk_drill_images_drill_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"],
+            ["uploads.id"],
+            name=op.f("fk_drill_images_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("drill_id", "upload_id", name=op.f("pk_drill_images")),
+    )
+    op.create_index(op.f("ix_drill_images_upload_id"), "drill_images", ["upload_id"], unique=False)
     op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -522,6 +678,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
+    )
+    op.create_table(
+        "practice_feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_practice_feedback_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["practice_sessions.id"],
+            name=op.f("fk_practice_feedback_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_practice_feedback")),
+    )
+    op.create_index(
+        op.f("ix_practice_feedback_author_id"), "practice_feedback", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_practice_feedback_session_id"), "practice_feedback", ["session_id"], unique=False
     )
     op.create_table(
         "profile_invitations",
@@ -612,12 +792,28 @@ def downgrade() -> None:
     op.drop_table("waiver_signatures")
     op.drop_index(op.f("ix_profile_invitations_membership_id"), table_name="profile_invitations")
     op.drop_table("profile_invitations")
+    op.drop_index(op.f("ix_practice_feedback_session_id"), table_name="practice_feedback")
+    op.drop_index(op.f("ix_practice_feedback_author_id"), table_name="practice_feedback")
+    op.drop_table("practice_feedback")
     op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
     op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_table("group_members")
+    op.drop_index(op.f("ix_drill_images_upload_id"), table_name="drill_images")
+    op.drop_table("drill_images")
+    op.drop_index(op.f("ix_drill_assignments_user_id"), table_name="drill_assignments")
+    op.drop_table("drill_assignments")
+    op.drop_index(op.f("ix_attendance_records_user_id_date"), table_name="attendance_records")
+    op.drop_table("attendance_records")
     op.drop_index(op.f("ix_waiver_versions_file_id"), table_name="waiver_versions")
     op.drop_table("waiver_versions")
+    op.drop_index(
+        op.f("ix_practice_sessions_user_id_date_created_at_id"),
+        table_name="practice_sessions",
+        postgresql_include=["discipline", "status", "total_tenths", "shot_count"],
+    )
+    op.drop_index(op.f("ix_practice_sessions_lane_id"), table_name="practice_sessions")
+    op.drop_table("practice_sessions")
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
@@ -634,6 +830,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_coach_id"), table_name="groups")
     op.drop_index(op.f("ix_groups_club_id"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_drills_club_id_created_at_id"), table_name="drills")
+    op.drop_index(op.f("ix_drills_author_id"), table_name="drills")
+    op.drop_table("drills")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_index(op.f("ix_certifications_user_id"), table_name="certifications")
