@@ -43,6 +43,20 @@ def upgrade() -> None:
         op.f("ix_mail_outbox_next_attempt_at"), "mail_outbox", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_sign_in_codes_code_hash")),
+    )
+    op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -319,6 +333,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "federated_identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_federated_identities_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_federated_identities")),
+        sa.UniqueConstraint(
+            "issuer", "subject", name=op.f("uq_federated_identities_issuer_subject")
+        ),
+    )
+    op.create_index(
+        op.f("ix_federated_identities_user_id"), "federated_identities", ["user_id"], unique=False
+    )
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -479,6 +511,22 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
+        "password_reset_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_reset_tokens_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_reset_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_reset_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_tokens_user_id"), "password_reset_tokens", ["user_id"], unique=False
     )
     op.create_table(
         "practice_sessions",
@@ -726,6 +774,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_socket_connections_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
+    )
+    op.create_table(
         "waiver_signatures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("template_id", sa.Uuid(), nullable=False),
@@ -790,6 +853,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waiver_signatures_signer_id"), table_name="waiver_signatures")
     op.drop_index(op.f("ix_waiver_signatures_file_id"), table_name="waiver_signatures")
     op.drop_table("waiver_signatures")
+    op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
     op.drop_index(op.f("ix_profile_invitations_membership_id"), table_name="profile_invitations")
     op.drop_table("profile_invitations")
     op.drop_index(op.f("ix_practice_feedback_session_id"), table_name="practice_feedback")
@@ -814,6 +879,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_practice_sessions_lane_id"), table_name="practice_sessions")
     op.drop_table("practice_sessions")
+    op.drop_index(op.f("ix_password_reset_tokens_user_id"), table_name="password_reset_tokens")
+    op.drop_table("password_reset_tokens")
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
@@ -830,6 +897,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_coach_id"), table_name="groups")
     op.drop_index(op.f("ix_groups_club_id"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_federated_identities_user_id"), table_name="federated_identities")
+    op.drop_table("federated_identities")
     op.drop_index(op.f("ix_drills_club_id_created_at_id"), table_name="drills")
     op.drop_index(op.f("ix_drills_author_id"), table_name="drills")
     op.drop_table("drills")
@@ -856,6 +925,7 @@ def downgrade() -> None:
     op.drop_table("booking_policies")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_mail_outbox_next_attempt_at"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("clubs")
