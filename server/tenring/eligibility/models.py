@@ -98,7 +98,7 @@ class License(Entity):
     number: Mapped[str]
     issuer: Mapped[str]
     expires_on: Mapped[date] = mapped_column(index=True)
-    # Null when an organizer entered the license from the original.
+    # Null when the holder shows the original at the desk instead.
     file_id: Mapped[UUID | None] = mapped_column(ForeignKey("uploads.id"), index=True)
     # Incremented by every edit. A review names the revision that the organizer saw.
     revision: Mapped[int] = mapped_column(default=1)
@@ -164,6 +164,10 @@ class Certification(Entity):
     certification_type: Mapped[CertificationType] = relationship()
     file: Mapped[Upload | None] = relationship()
     reviewer: Mapped[User | None] = relationship(foreign_keys=reviewer_id)
+
+    @property
+    def status(self) -> DocumentStatus:
+        return self.get_status(self.certification_type.club.today)
 
     def get_status(self, day: date) -> DocumentStatus:
         if self.expires_on and self.expires_on < day:

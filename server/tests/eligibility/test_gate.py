@@ -164,16 +164,15 @@ def test_certification_of_another_type_does_not_count():
 
 
 @pytest.mark.parametrize("athlete_count", [1, 5])
-def test_gate_runs_one_statement_per_record_kind(database, athlete_count):
+def test_gate_runs_one_statement_per_record_kind(app, athlete_count):
     club = WaiverTemplateFactory().club
     certification_rule = build_certification_rule(CertificationTypeFactory(club=club))
     rules = [LaneRuleFactory(), LaneRuleFactory(kind=LaneRuleKind.MEMBER), certification_rule]
     lane = LaneFactory(club=club, rules=rules)
     licenses = LicenseFactory.create_batch(athlete_count, user__club=club)
     activities = [Activity(license.user_id, DAY, lane) for license in licenses]
-    database.commit()
 
-    with record_statements() as statements:
+    with app.test_request_context(), record_statements() as statements:
         list_ineligibility_reasons(club.id, activities)
 
     assert len(statements) == 4
