@@ -1,5 +1,6 @@
 """Sends the outbox over SMTP, at least once per mail."""
 
+import textwrap
 from datetime import UTC, datetime, timedelta
 
 from flask import current_app, render_template
@@ -13,6 +14,7 @@ from tenring.notifications.models import OutboxMail
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_RETRY_DELAY_DOUBLINGS = 6
 MAIL_LIFETIME = timedelta(days=3)
+BODY_LINE_LENGTH = 78
 
 
 def is_mail_configured() -> bool:
@@ -38,12 +40,14 @@ def claim_due_mail() -> OutboxMail | None:
 
 def send_mail(outbox_mail: OutboxMail) -> None:
     url = build_app_link(outbox_mail.link)
+    # SMTP limits a line to 998 bytes, and Flask-Mail applies no transfer encoding.
+    body = textwrap.fill(outbox_mail.body, BODY_LINE_LENGTH, break_on_hyphens=False)
     mail.send(
         Message(
             subject=outbox_mail.subject,
             recipients=[outbox_mail.address],
-            body=f"{outbox_mail.body}\n\n{url}\n",
-            html=render_template("mail.html", mail=outbox_mail, url=url),
+            body=f"{body}\n\n{url}\n",
+            html=render_template("mail.html", mail=outbox_mail, body=body, url=url),
         )
     )
     db.session.execute(delete(OutboxMail).where(OutboxMail.id == outbox_mail.id))

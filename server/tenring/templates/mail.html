@@ -11,7 +11,7 @@
       <div style="padding: 16px 24px; background: #000; color: #fc0; font-size: 20px; font-weight: 800">Tenring</div>
       <div style="padding: 24px">
         <h1 style="margin: 0 0 8px; font-size: 22px">{{ mail.subject }}</h1>
-        <p style="margin: 0 0 24px">{{ mail.body | wordwrap(200) }}</p>
+        <p style="margin: 0 0 24px">{{ body }}</p>
         <a href="{{ url }}"
           style="display: inline-block; padding: 14px 28px; border-radius: 14px; background: #fc0; color: #000; font-weight: 700; text-decoration: none">
           {{- translate_text("core.open_app", mail.locale) -}}
