@@ -3,26 +3,31 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, SQLColumnExpression, select, tuple_
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from tenring.clubs.models import Membership
 from tenring.core.errors import ConflictError
+from tenring.core.queries import lock_entity
 from tenring.extensions import db
 from tenring.payments.models import BalanceEntry
+from tenring.users.models import User
 
 # (club_id, user_id)
 AccountKey = tuple[UUID, UUID]
 
 
 def get_balance_cents(club_id: UUID, user_id: UUID) -> int:
-    balance_cents = db.session.scalar(
+    return db.session.scalar(select_balance_cents(club_id, user_id)) or 0
+
+
+def select_balance_cents(club_id: UUID, user_id: UUID | SQLColumnExpression[UUID]) -> Select[int]:
+    return (
         select(BalanceEntry.balance_cents)
         .where(BalanceEntry.club_id == club_id, BalanceEntry.user_id == user_id)
         .order_by(BalanceEntry.sequence_number.desc())
         .limit(1)
     )
-    return balance_cents or 0
 
 
 def select_last_entries() -> Select[BalanceEntry]:
@@ -39,7 +44,7 @@ def select_last_entries() -> Select[BalanceEntry]:
 
 
 def lock_accounts(account_keys: Collection[AccountKey]) -> dict[AccountKey, Membership]:
-    """Lock the memberships in id order. The result omits people who have left the club."""
+    """Lock and return the memberships in id order. For a former member, lock the user row."""
     memberships = db.session.scalars(
         select(Membership)
         .where(tuple_(Membership.club_id, Membership.user_id).in_(account_keys))
@@ -47,7 +52,13 @@ def lock_accounts(account_keys: Collection[AccountKey]) -> dict[AccountKey, Memb
         .with_for_update(key_share=True, of=Membership)
         .execution_options(populate_existing=True)
     )
-    return {(membership.club_id, membership.user_id): membership for membership in memberships}
+    membership_by_key = {(row.club_id, row.user_id): row for row in memberships}
+    former_member_ids = {
+        user_id for club_id, user_id in account_keys if (club_id, user_id) not in membership_by_key
+    }
+    for user_id in sorted(former_member_ids):
+        lock_entity(User, user_id)
+    return membership_by_key
 
 
 def append_entries(entries: Sequence[BalanceEntry]) -> None:
@@ -77,7 +88,6 @@ def _set_running_balance(entry: BalanceEntry, previous_entry: BalanceEntry | Non
         raise ConflictError(
             "insufficient_balance",
             f"amount_cents={-entry.amount_cents} exceeds balance_cents={balance_cents}",
-            {"field": "amountCents"},
         )
     entry.sequence_number = previous_entry.sequence_number + 1 if previous_entry else 1
     entry.balance_cents = balance_cents + entry.amount_cents

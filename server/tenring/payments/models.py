@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tenring.clubs.models import Club
+from tenring.clubs.models import Club, Membership, MembershipStatus
 from tenring.core.models import Base, Entity
 from tenring.users.models import User
 
@@ -36,6 +36,10 @@ class BalanceEntryKind(StrEnum):
     PAYOUT = "payout"
     PAYMENT = "payment"
     REFUND = "refund"
+
+
+def can_hold_balance(membership: Membership | None) -> bool:
+    return membership is not None and membership.status is not MembershipStatus.GUEST
 
 
 class Payment(Entity):
@@ -94,6 +98,18 @@ class Payment(Entity):
     captured_by: Mapped[User | None] = relationship(foreign_keys=captured_by_id)
     reversed_by: Mapped[User | None] = relationship(foreign_keys=reversed_by_id)
     repaid_by: Mapped[User | None] = relationship(foreign_keys=repaid_by_id)
+    payer_membership: Mapped[Membership | None] = relationship(
+        primaryjoin=lambda: (
+            (Payment.club_id == Membership.club_id) & (Payment.payer_id == Membership.user_id)
+        ),
+        foreign_keys=[club_id, payer_id],
+        viewonly=True,
+    )
+    settings: Mapped["PaymentSettings | None"] = relationship(
+        primaryjoin=lambda: Payment.club_id == PaymentSettings.club_id,
+        foreign_keys=club_id,
+        viewonly=True,
+    )
 
     @property
     def is_active(self) -> bool:
@@ -102,6 +118,19 @@ class Payment(Entity):
     @property
     def is_held_by_seller(self) -> bool:
         return self.seller_id is not None and self.captured_by_id == self.seller_id
+
+    @property
+    def expected_refund_method(self) -> PaymentMethod:
+        """How the payment was refunded, or would be refunded now."""
+        return self.refund_method or self.choose_refund_method(self.payer_membership)
+
+    def choose_refund_method(self, payer_membership: Membership | None) -> PaymentMethod:
+        """Only money that the club holds may credit a balance, and only members have one."""
+        if self.method is PaymentMethod.BALANCE:
+            return PaymentMethod.BALANCE
+        if can_hold_balance(payer_membership) and not self.is_held_by_seller:
+            return PaymentMethod.BALANCE
+        return PaymentMethod.MANUAL
 
 
 class BalanceEntry(Entity):

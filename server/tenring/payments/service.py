@@ -10,8 +10,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from tenring.clubs.invite_codes import generate_invite_code
-from tenring.clubs.models import Membership, MembershipStatus
+from tenring.clubs.invite_codes import generate_invite_code, normalize_invite_code
 from tenring.core.errors import ConflictError
 from tenring.core.queries import lock_entity
 from tenring.extensions import db
@@ -90,22 +89,12 @@ def refund_payments(payments: Collection[Payment], actor_id: UUID | None = None)
             _mark_voided(payment, actor_id)
         elif payment.status is PaymentStatus.CAPTURED:
             membership = memberships.get((payment.club_id, payment.payer_id))
-            _mark_refunded(payment, choose_refund_method(payment, membership), actor_id)
+            _mark_refunded(payment, payment.choose_refund_method(membership), actor_id)
             if payment.refund_method is PaymentMethod.BALANCE:
                 entries.append(
                     _build_entry(payment, BalanceEntryKind.REFUND, payment.amount_cents, actor_id)
                 )
     append_entries(entries)
-
-
-def choose_refund_method(payment: Payment, payer_membership: Membership | None) -> PaymentMethod:
-    """Only money that the club holds may credit a balance, and only members have one."""
-    if payment.method is PaymentMethod.BALANCE:
-        return PaymentMethod.BALANCE
-    is_member = payer_membership and payer_membership.status is not MembershipStatus.GUEST
-    if is_member and not payment.is_held_by_seller:
-        return PaymentMethod.BALANCE
-    return PaymentMethod.MANUAL
 
 
 def record_repayment(payment: Payment, actor_id: UUID) -> None:
@@ -122,7 +111,12 @@ def record_repayment(payment: Payment, actor_id: UUID) -> None:
 
 def generate_transfer_reference() -> str:
     """Like an invite code, the reference is typed by hand and omits ambiguous characters."""
-    code = generate_invite_code()
+    return format_transfer_reference(generate_invite_code())
+
+
+def format_transfer_reference(text: str) -> str:
+    """Convert "k7m2 pq9x", as a bank statement may show it, to "K7M2-PQ9X"."""
+    code = normalize_invite_code(text.replace("-", ""))
     return f"{code[:4]}-{code[4:]}"
 
 

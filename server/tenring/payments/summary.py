@@ -57,6 +57,14 @@ def get_open_payment_totals(club_id: UUID) -> OpenPaymentTotals:
     return OpenPaymentTotals(*db.session.execute(statement).one())
 
 
+def get_total_balance_cents(club_id: UUID) -> int:
+    """Return the prepaid money that the club holds for its members."""
+    total_cents = db.session.scalar(
+        select(func.sum(BalanceEntry.amount_cents)).where(BalanceEntry.club_id == club_id)
+    )
+    return total_cents or 0
+
+
 def list_remaining_balances(user_id: UUID) -> list[ClubBalance]:
     """List the person's positive balances in all clubs."""
     entries = db.session.scalars(select_last_entries().where(BalanceEntry.user_id == user_id))

@@ -1,0 +1,3 @@
+from tenring.marketplace.routes import orders, products, seller
+
+blueprints = [products.blueprint, orders.blueprint, seller.blueprint]
