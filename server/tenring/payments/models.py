@@ -69,6 +69,8 @@ class Payment(Entity):
     purpose: Mapped[PaymentPurpose]
     # The id of the booking, registration or order.
     reference_id: Mapped[UUID]
+    # Set for a registration, which the app shows on its tournament's screen.
+    tournament_id: Mapped[UUID | None]
     # Copied from the purchase, so that a receipt does not change with it.
     title: Mapped[str]
     starts_at: Mapped[datetime | None]

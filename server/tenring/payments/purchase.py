@@ -50,7 +50,8 @@ class Purchase:
     # A booking's period.
     starts_at: datetime | None = None
     ends_at: datetime | None = None
-    # A tournament's first day.
+    # A registration's tournament and its first day.
+    tournament_id: UUID | None = None
     start_date: date | None = None
     # An order's seller and lines.
     seller_id: UUID | None = None

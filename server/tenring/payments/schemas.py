@@ -32,6 +32,7 @@ class PaymentSchema(PaymentSummarySchema):
     created_at = Instant(required=True)
     purpose = fields.Enum(PaymentPurpose, by_value=True, required=True)
     reference_id = fields.UUID(required=True)
+    tournament_id = fields.UUID(required=True, allow_none=True)
     title = fields.String(required=True)
     starts_at = Instant(required=True, allow_none=True)
     payer = fields.Nested(PersonSchema, required=True)

@@ -97,16 +97,17 @@ def refund_payments(payments: Collection[Payment], actor_id: UUID | None = None)
     append_entries(entries)
 
 
-def record_repayment(payment: Payment, actor_id: UUID) -> None:
-    """Record that a refund due was handed or transferred to the payer."""
+def record_repayment(payment: Payment, actor_id: UUID) -> bool:
+    """Record that a refund due has reached the payer. Returns False if it was recorded already."""
     lock_entity(Payment, payment.id)
     if payment.repaid_at:
-        return
+        return False
     if not payment.is_refund_due:
         raise ConflictError("refund_not_due", f"payment_id={payment.id} has no refund due")
     payment.is_refund_due = False
     payment.repaid_at = datetime.now(UTC)
     payment.repaid_by_id = actor_id
+    return True
 
 
 def generate_transfer_reference() -> str:
@@ -130,6 +131,7 @@ def _build_payment(purchase: Purchase, actor_id: UUID, payment_id: UUID | None) 
         seller_id=purchase.seller_id,
         purpose=purchase.purpose,
         reference_id=purchase.reference_id,
+        tournament_id=purchase.tournament_id,
         title=purchase.title,
         starts_at=purchase.starts_at,
         amount_cents=purchase.amount_cents,

@@ -44,6 +44,14 @@ class DuePaymentFactory(PaymentFactory):
     captured_at = None
 
 
+class RefundDueFactory(PaymentFactory):
+    method = PaymentMethod.MANUAL
+    status = PaymentStatus.REFUNDED
+    refunded_at = factory.SelfAttribute("captured_at")
+    refund_method = PaymentMethod.MANUAL
+    is_refund_due = True
+
+
 def top_up_balance(club, user, amount_cents, **values):
     entry = BalanceEntry(
         club_id=club.id,
@@ -54,3 +62,18 @@ def top_up_balance(club, user, amount_cents, **values):
     )
     append_entries([entry])
     return entry
+
+
+def build_payment_body(purpose, purchase, method="balance"):
+    return {"id": uuid4(), "purpose": purpose, "referenceId": purchase.id, "method": method}
+
+
+def build_settings_body(**overrides):
+    return {
+        "isManualEnabled": True,
+        "accountHolder": "Northgate Rifle Club",
+        "accountNumber": "DE89 3704 0044 0532 0130 00",
+        "bankName": "",
+        "instructions": "",
+        **overrides,
+    }
