@@ -173,6 +173,95 @@ def upgrade() -> None:
         op.f("ix_opening_periods_club_id"), "opening_periods", ["club_id"], unique=False
     )
     op.create_table(
+        "payment_settings",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("is_manual_enabled", sa.Boolean(), nullable=False),
+        sa.Column("account_holder", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_payment_settings_club_id")
+        ),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_payment_settings")),
+    )
+    op.create_table(
+        "tournaments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "discipline",
+            sa.Enum(
+                "air_rifle_10m",
+                "air_pistol_10m",
+                "pistol_25m",
+                "rifle_prone_50m",
+                "rifle_three_positions_50m",
+                "other_decimal",
+                "other_integer",
+                name="disciplinekey",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "format",
+            sa.Enum("ranking", "bracket", name="tournamentformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("series_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "tie_break",
+            sa.Enum("inner_tens", "countback", name="tiebreak", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("divisions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("registration_deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stream_url", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "open",
+                "closed",
+                "running",
+                "finished",
+                "cancelled",
+                name="tournamentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("standings_version", sa.Integer(), nullable=False),
+        sa.Column("has_scores", sa.Boolean(), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=True),
+        sa.Column("entry_token", sa.Text(), nullable=False),
+        sa.Column("schedule_published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("capacity > 0", name=op.f("ck_tournaments_capacity_positive")),
+        sa.CheckConstraint("fee_cents >= 0", name=op.f("ck_tournaments_fee_not_negative")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_tournaments_dates_ordered")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_tournaments_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournaments")),
+        sa.UniqueConstraint("entry_token", name=op.f("uq_tournaments_entry_token")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_tournaments_public_token")),
+    )
+    op.create_index(
+        op.f("ix_tournaments_club_id_start_date"),
+        "tournaments",
+        ["club_id", "start_date"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -529,6 +618,120 @@ def upgrade() -> None:
         op.f("ix_password_reset_tokens_user_id"), "password_reset_tokens", ["user_id"], unique=False
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "booking",
+                "registration",
+                "order",
+                name="paymentpurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("balance", "manual", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "approved",
+                "captured",
+                "refunded",
+                "voided",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("captured_by_id", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "refund_method",
+            sa.Enum("balance", "manual", name="paymentmethod", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("is_refund_due", sa.Boolean(), nullable=False),
+        sa.Column("repaid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("repaid_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_payments_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["captured_by_id"], ["users.id"], name=op.f("fk_payments_captured_by_id")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_payments_club_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_payments_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.ForeignKeyConstraint(
+            ["repaid_by_id"], ["users.id"], name=op.f("fk_payments_repaid_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_by_id"], ["users.id"], name=op.f("fk_payments_reversed_by_id")
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_payments_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_club_id_captured_at"),
+        "payments",
+        ["club_id", "captured_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_club_id_created_at_id"),
+        "payments",
+        ["club_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_club_id_status_created_at_id"),
+        "payments",
+        ["club_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_payer_id_created_at_id"),
+        "payments",
+        ["payer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_refund_due",
+        "payments",
+        ["club_id"],
+        unique=False,
+        postgresql_where=sa.text("is_refund_due"),
+    )
+    op.create_index(op.f("ix_payments_seller_id"), "payments", ["seller_id"], unique=False)
+    op.create_index(
+        "uq_payments_active_purchase",
+        "payments",
+        ["reference_id", "purpose"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('approved', 'captured')"),
+    )
+    op.create_table(
         "practice_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -584,6 +787,57 @@ def upgrade() -> None:
         postgresql_include=["discipline", "status", "total_tenths", "shot_count"],
     )
     op.create_table(
+        "relays",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_relays_period_not_empty")),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_relays_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_relays")),
+        sa.UniqueConstraint("tournament_id", "number", name=op.f("uq_relays_tournament_id_number")),
+    )
+    op.create_table(
+        "tournament_guests",
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_tournament_guests_tournament_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tournament_guests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("tournament_id", "user_id", name=op.f("pk_tournament_guests")),
+    )
+    op.create_index(
+        op.f("ix_tournament_guests_user_id"), "tournament_guests", ["user_id"], unique=False
+    )
+    op.create_table(
+        "tournament_officers",
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_tournament_officers_tournament_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tournament_officers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("tournament_id", "user_id", name=op.f("pk_tournament_officers")),
+    )
+    op.create_index(
+        op.f("ix_tournament_officers_user_id"), "tournament_officers", ["user_id"], unique=False
+    )
+    op.create_table(
         "waiver_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -634,6 +888,55 @@ def upgrade() -> None:
         "attendance_records",
         ["user_id", "date"],
         unique=False,
+    )
+    op.create_table(
+        "balance_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "top_up",
+                "payout",
+                "payment",
+                "refund",
+                name="balanceentrykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("balance_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_cents <> 0", name=op.f("ck_balance_entries_amount_not_zero")),
+        sa.CheckConstraint(
+            "balance_cents >= 0", name=op.f("ck_balance_entries_balance_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_balance_entries_club_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_balance_entries_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_balance_entries_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_balance_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_balance_entries")),
+        sa.UniqueConstraint(
+            "club_id",
+            "user_id",
+            "sequence_number",
+            name=op.f("uq_balance_entries_club_id_user_id_sequence_number"),
+        ),
+        sa.UniqueConstraint("payment_id", "kind", name=op.f("uq_balance_entries_payment_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_balance_entries_user_id"), "balance_entries", ["user_id"], unique=False
     )
     op.create_table(
         "drill_assignments",
@@ -774,6 +1077,82 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "confirmed",
+                "waitlist",
+                "withdrawn",
+                name="registrationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("division", sa.Text(), nullable=True),
+        sa.Column("home_club", sa.Text(), nullable=False),
+        sa.Column("start_number", sa.Integer(), nullable=True),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("offered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "result_status",
+            sa.Enum("dns", "dnf", "dsq", name="resultstatus", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("is_out_of_competition", sa.Boolean(), nullable=False),
+        sa.Column("shoot_off_tenths", sa.Integer(), nullable=True),
+        sa.Column("imported_inner_ten_count", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status != 'pending_payment' OR expires_at IS NOT NULL",
+            name=op.f("ck_registrations_pending_entry_expires"),
+        ),
+        sa.CheckConstraint("fee_cents >= 0", name=op.f("ck_registrations_fee_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_registrations_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_registrations_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_registrations_tournament_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+        sa.UniqueConstraint(
+            "tournament_id",
+            "start_number",
+            name=op.f("uq_registrations_tournament_id_start_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_registrations_expires_at"),
+        "registrations",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_index(
+        op.f("ix_registrations_payment_id"), "registrations", ["payment_id"], unique=False
+    )
+    op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
+    op.create_index(
+        "uq_registrations_active_entry",
+        "registrations",
+        ["tournament_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("status != 'withdrawn'"),
+    )
+    op.create_table(
         "socket_connections",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=True),
@@ -842,9 +1221,47 @@ def upgrade() -> None:
         ["user_id", "template_id"],
         unique=False,
     )
+    op.create_table(
+        "relay_assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("relay_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_index", sa.Integer(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lane_id"], ["lanes.id"], name=op.f("fk_relay_assignments_lane_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_id"],
+            ["registrations.id"],
+            name=op.f("fk_relay_assignments_registration_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["relay_id"],
+            ["relays.id"],
+            name=op.f("fk_relay_assignments_relay_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_relay_assignments")),
+        sa.UniqueConstraint(
+            "registration_id",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_relay_assignments_registration_id"),
+        ),
+        sa.UniqueConstraint(
+            "relay_id", "lane_id", name=op.f("uq_relay_assignments_relay_id_lane_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_relay_assignments_lane_id"), "relay_assignments", ["lane_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_relay_assignments_lane_id"), table_name="relay_assignments")
+    op.drop_table("relay_assignments")
     op.drop_index(op.f("ix_waiver_signatures_user_id_template_id"), table_name="waiver_signatures")
     op.drop_index(
         op.f("ix_waiver_signatures_template_id_version_signed_on_user_id"),
@@ -855,6 +1272,19 @@ def downgrade() -> None:
     op.drop_table("waiver_signatures")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        "uq_registrations_active_entry",
+        table_name="registrations",
+        postgresql_where=sa.text("status != 'withdrawn'"),
+    )
+    op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_payment_id"), table_name="registrations")
+    op.drop_index(
+        op.f("ix_registrations_expires_at"),
+        table_name="registrations",
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.drop_table("registrations")
     op.drop_index(op.f("ix_profile_invitations_membership_id"), table_name="profile_invitations")
     op.drop_table("profile_invitations")
     op.drop_index(op.f("ix_practice_feedback_session_id"), table_name="practice_feedback")
@@ -868,10 +1298,17 @@ def downgrade() -> None:
     op.drop_table("drill_images")
     op.drop_index(op.f("ix_drill_assignments_user_id"), table_name="drill_assignments")
     op.drop_table("drill_assignments")
+    op.drop_index(op.f("ix_balance_entries_user_id"), table_name="balance_entries")
+    op.drop_table("balance_entries")
     op.drop_index(op.f("ix_attendance_records_user_id_date"), table_name="attendance_records")
     op.drop_table("attendance_records")
     op.drop_index(op.f("ix_waiver_versions_file_id"), table_name="waiver_versions")
     op.drop_table("waiver_versions")
+    op.drop_index(op.f("ix_tournament_officers_user_id"), table_name="tournament_officers")
+    op.drop_table("tournament_officers")
+    op.drop_index(op.f("ix_tournament_guests_user_id"), table_name="tournament_guests")
+    op.drop_table("tournament_guests")
+    op.drop_table("relays")
     op.drop_index(
         op.f("ix_practice_sessions_user_id_date_created_at_id"),
         table_name="practice_sessions",
@@ -879,6 +1316,20 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_practice_sessions_lane_id"), table_name="practice_sessions")
     op.drop_table("practice_sessions")
+    op.drop_index(
+        "uq_payments_active_purchase",
+        table_name="payments",
+        postgresql_where=sa.text("status IN ('approved', 'captured')"),
+    )
+    op.drop_index(op.f("ix_payments_seller_id"), table_name="payments")
+    op.drop_index(
+        "ix_payments_refund_due", table_name="payments", postgresql_where=sa.text("is_refund_due")
+    )
+    op.drop_index(op.f("ix_payments_payer_id_created_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_club_id_status_created_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_club_id_created_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_club_id_captured_at"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_password_reset_tokens_user_id"), table_name="password_reset_tokens")
     op.drop_table("password_reset_tokens")
     op.drop_table("notification_preferences")
@@ -915,6 +1366,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waiver_templates_club_id"), table_name="waiver_templates")
     op.drop_table("waiver_templates")
     op.drop_table("users")
+    op.drop_index(op.f("ix_tournaments_club_id_start_date"), table_name="tournaments")
+    op.drop_table("tournaments")
+    op.drop_table("payment_settings")
     op.drop_index(op.f("ix_opening_periods_club_id"), table_name="opening_periods")
     op.drop_table("opening_periods")
     op.drop_index(op.f("ix_notifications_club_id"), table_name="notifications")
