@@ -2,8 +2,8 @@ from datetime import UTC, date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tenring.clubs.models import Club
@@ -157,3 +157,27 @@ class BlockedLane(Base):
         ForeignKey("lane_blocks.id", ondelete="CASCADE"), primary_key=True
     )
     lane_id: Mapped[UUID] = mapped_column(ForeignKey("lanes.id"), primary_key=True, index=True)
+
+
+class CheckIn(Entity):
+    """One row of the range log: a person's arrival on a day of the club's calendar."""
+
+    __tablename__ = "check_ins"
+    __table_args__ = (
+        UniqueConstraint("club_id", "day", "user_id"),
+        Index(None, "club_id", "created_at", "id"),
+    )
+
+    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
+    day: Mapped[date]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Copied, so that the log does not change with later renames or cancellations.
+    lane_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    tournament_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # An organizer admitted the person although they were not eligible.
+    is_override: Mapped[bool] = mapped_column(default=False)
+
+    club: Mapped[Club] = relationship()
+    user: Mapped[User] = relationship(foreign_keys=user_id)
+    created_by: Mapped[User] = relationship(foreign_keys=created_by_id)

@@ -17,6 +17,9 @@ class Period:
     start: datetime
     end: datetime
 
+    def overlaps(self, other: "Period") -> bool:
+        return self.start < other.end and other.start < self.end
+
 
 def build_local_period(day: date, start_minute: int, end_minute: int, zone: ZoneInfo) -> Period:
     """Convert wall-clock minutes after the midnight of `day` to UTC instants."""

@@ -9,7 +9,7 @@ from tenring.extensions import db
 from tenring.lanes.models import BookingPolicy
 
 DEFAULT_HORIZON_DAYS = 30
-MAX_HORIZON_DAYS = 365
+MAX_HORIZON_DAYS = 180
 DEFAULT_REFUND_CUTOFF_HOURS = 24
 
 

@@ -99,3 +99,15 @@ def get_booking_policy(club_id: UUID) -> BookingPolicy:
     """Return the booking horizon, the limit of upcoming bookings and the refund cutoff."""
     require_membership(current_user.id, club_id)
     return policy.get_booking_policy(club_id)
+
+
+@blueprint.route("/clubs/<uuid:club_id>/booking-policy", methods=["PUT"])
+@login_required
+@blueprint.arguments(BookingPolicySchema)
+@blueprint.response(200, BookingPolicySchema)
+def replace_booking_policy(values: dict[str, Any], club_id: UUID) -> BookingPolicy:
+    """Set the policy for new bookings."""
+    require_membership(current_user.id, club_id, Role.ORGANIZER)
+    booking_policy = policy.update_booking_policy(club_id, values)
+    commit_and_publish()
+    return booking_policy
