@@ -95,6 +95,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("club_id", "name", name=op.f("uq_certification_types_club_id_name")),
     )
     op.create_table(
+        "lane_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("is_weekly", sa.Boolean(), nullable=False),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=True),
+        sa.Column("starts_at", sa.Integer(), nullable=False),
+        sa.Column("ends_at", sa.Integer(), nullable=False),
+        sa.Column("reserved_through", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "0 <= starts_at AND starts_at < ends_at AND ends_at <= 1440",
+            name=op.f("ck_lane_blocks_within_one_day"),
+        ),
+        sa.CheckConstraint("first_date <= last_date", name=op.f("ck_lane_blocks_dates_ordered")),
+        sa.CheckConstraint(
+            "is_weekly OR last_date IS NOT NULL", name=op.f("ck_lane_blocks_one_off_ends")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_lane_blocks_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lane_blocks")),
+    )
+    op.create_index(op.f("ix_lane_blocks_club_id"), "lane_blocks", ["club_id"], unique=False)
+    op.create_table(
         "lanes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -336,6 +360,20 @@ def upgrade() -> None:
         op.f("ix_athlete_links_athlete_id"), "athlete_links", ["athlete_id"], unique=False
     )
     op.create_table(
+        "blocked_lanes",
+        sa.Column("block_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["block_id"],
+            ["lane_blocks.id"],
+            name=op.f("fk_blocked_lanes_block_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["lane_id"], ["lanes.id"], name=op.f("fk_blocked_lanes_lane_id")),
+        sa.PrimaryKeyConstraint("block_id", "lane_id", name=op.f("pk_blocked_lanes")),
+    )
+    op.create_index(op.f("ix_blocked_lanes_lane_id"), "blocked_lanes", ["lane_id"], unique=False)
+    op.create_table(
         "certifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -385,6 +423,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_certifications_file_id"), "certifications", ["file_id"], unique=False)
     op.create_index(op.f("ix_certifications_user_id"), "certifications", ["user_id"], unique=False)
+    op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tournament_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_override", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_check_ins_club_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_check_ins_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint(
+            "club_id", "day", "user_id", name=op.f("uq_check_ins_club_id_day_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_check_ins_club_id_created_at_id"),
+        "check_ins",
+        ["club_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_check_ins_user_id"), "check_ins", ["user_id"], unique=False)
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -637,6 +703,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("reference_id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("amount_cents", sa.Integer(), nullable=False),
@@ -785,6 +852,62 @@ def upgrade() -> None:
         ["user_id", "date", "created_at", "id"],
         unique=False,
         postgresql_include=["discipline", "status", "total_tenths", "shot_count"],
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "clothing",
+                "targets",
+                "protection",
+                "bags",
+                "training_aids",
+                "merchandise",
+                name="productcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("low_stock_threshold", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "archived", name="productstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_archived_by_organizer", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_products_price_positive")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock_not_negative")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_products_club_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_products_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_club_id_status_created_at_id"),
+        "products",
+        ["club_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_club_id_status_price_cents_id"),
+        "products",
+        ["club_id", "status", "price_cents", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_seller_id_status_title_id"),
+        "products",
+        ["seller_id", "status", "title", "id"],
+        unique=False,
     )
     op.create_table(
         "relays",
@@ -939,6 +1062,75 @@ def upgrade() -> None:
         op.f("ix_balance_entries_user_id"), "balance_entries", ["user_id"], unique=False
     )
     op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "confirmed",
+                "cancelled",
+                "noshow",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("refund_deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum(
+                "athlete",
+                "organizer",
+                "hold_expired",
+                "lane_reserved",
+                "lane_removed",
+                name="cancellationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status != 'held' OR hold_expires_at IS NOT NULL", name=op.f("ck_bookings_hold_expires")
+        ),
+        sa.CheckConstraint("price_cents >= 0", name=op.f("ck_bookings_price_not_negative")),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_bookings_period_not_empty")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_bookings_club_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_bookings_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["lane_id"], ["lanes.id"], name=op.f("fk_bookings_lane_id")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+    )
+    op.create_index(
+        op.f("ix_bookings_club_id_start"), "bookings", ["club_id", "start"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_hold_expires_at"),
+        "bookings",
+        ["hold_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'held'"),
+    )
+    op.create_index(op.f("ix_bookings_lane_id"), "bookings", ["lane_id"], unique=False)
+    op.create_index(op.f("ix_bookings_user_id_end"), "bookings", ["user_id", "end"], unique=False)
+    op.create_table(
         "drill_assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("drill_id", sa.Uuid(), nullable=False),
@@ -1031,6 +1223,78 @@ def upgrade() -> None:
         op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "delivery_method",
+            sa.Enum("collection", "shipping", name="deliverymethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("shipping_address", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_orders_buyer_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_orders_club_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_orders_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id")),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_orders_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        op.f("ix_orders_buyer_id_created_at_id"),
+        "orders",
+        ["buyer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_orders_club_id"), "orders", ["club_id"], unique=False)
+    op.create_index(
+        "ix_orders_pending_payment",
+        "orders",
+        ["reserved_until"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_index(
+        op.f("ix_orders_seller_id_created_at_id"),
+        "orders",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_seller_id_status_paid_at"),
+        "orders",
+        ["seller_id", "status", "paid_at"],
+        unique=False,
+    )
+    op.create_table(
         "practice_feedback",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -1053,6 +1317,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_practice_feedback_session_id"), "practice_feedback", ["session_id"], unique=False
+    )
+    op.create_table(
+        "product_images",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_product_images_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_product_images_upload_id")
+        ),
+        sa.PrimaryKeyConstraint("product_id", "position", name=op.f("pk_product_images")),
+    )
+    op.create_index(
+        op.f("ix_product_images_upload_id"), "product_images", ["upload_id"], unique=False
     )
     op.create_table(
         "profile_invitations",
@@ -1222,6 +1502,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "lane_reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lane_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "booking",
+                "block",
+                "relay",
+                "match",
+                name="reservationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("reference_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("lane_id"), "="),
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            using="gist",
+            name="ex_lane_reservations_overlap",
+        ),
+        sa.CheckConstraint(
+            "(kind = 'booking') = (booking_id IS NOT NULL)",
+            name=op.f("ck_lane_reservations_booking_has_id"),
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_lane_reservations_period_not_empty")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_lane_reservations_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["lane_id"], ["lanes.id"], name=op.f("fk_lane_reservations_lane_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lane_reservations")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_lane_reservations_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_lane_reservations_owner_id"),
+        "lane_reservations",
+        ["owner_id"],
+        unique=False,
+        postgresql_where=sa.text("owner_id IS NOT NULL"),
+    )
+    op.create_table(
+        "order_lines",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_order_lines_quantity_positive")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "product_id", name=op.f("pk_order_lines")),
+    )
+    op.create_index(op.f("ix_order_lines_product_id"), "order_lines", ["product_id"], unique=False)
+    op.create_table(
         "relay_assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("relay_id", sa.Uuid(), nullable=False),
@@ -1257,11 +1604,69 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_relay_assignments_lane_id"), "relay_assignments", ["lane_id"], unique=False
     )
+    op.create_table(
+        "stock_adjustments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.Column("resulting_stock", sa.Integer(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "restock",
+                "sale",
+                "correction",
+                name="adjustmentreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("delta <> 0", name=op.f("ck_stock_adjustments_delta_not_zero")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_stock_adjustments_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_stock_adjustments_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_stock_adjustments_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_adjustments")),
+        sa.UniqueConstraint(
+            "order_id",
+            "product_id",
+            "reason",
+            name=op.f("uq_stock_adjustments_order_id_product_id_reason"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_adjustments_product_id_created_at_id"),
+        "stock_adjustments",
+        ["product_id", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_stock_adjustments_product_id_created_at_id"), table_name="stock_adjustments"
+    )
+    op.drop_table("stock_adjustments")
     op.drop_index(op.f("ix_relay_assignments_lane_id"), table_name="relay_assignments")
     op.drop_table("relay_assignments")
+    op.drop_index(op.f("ix_order_lines_product_id"), table_name="order_lines")
+    op.drop_table("order_lines")
+    op.drop_index(
+        op.f("ix_lane_reservations_owner_id"),
+        table_name="lane_reservations",
+        postgresql_where=sa.text("owner_id IS NOT NULL"),
+    )
+    op.drop_table("lane_reservations")
     op.drop_index(op.f("ix_waiver_signatures_user_id_template_id"), table_name="waiver_signatures")
     op.drop_index(
         op.f("ix_waiver_signatures_template_id_version_signed_on_user_id"),
@@ -1287,9 +1692,21 @@ def downgrade() -> None:
     op.drop_table("registrations")
     op.drop_index(op.f("ix_profile_invitations_membership_id"), table_name="profile_invitations")
     op.drop_table("profile_invitations")
+    op.drop_index(op.f("ix_product_images_upload_id"), table_name="product_images")
+    op.drop_table("product_images")
     op.drop_index(op.f("ix_practice_feedback_session_id"), table_name="practice_feedback")
     op.drop_index(op.f("ix_practice_feedback_author_id"), table_name="practice_feedback")
     op.drop_table("practice_feedback")
+    op.drop_index(op.f("ix_orders_seller_id_status_paid_at"), table_name="orders")
+    op.drop_index(op.f("ix_orders_seller_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_pending_payment",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.drop_index(op.f("ix_orders_club_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_buyer_id_created_at_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
     op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
@@ -1298,6 +1715,15 @@ def downgrade() -> None:
     op.drop_table("drill_images")
     op.drop_index(op.f("ix_drill_assignments_user_id"), table_name="drill_assignments")
     op.drop_table("drill_assignments")
+    op.drop_index(op.f("ix_bookings_user_id_end"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_lane_id"), table_name="bookings")
+    op.drop_index(
+        op.f("ix_bookings_hold_expires_at"),
+        table_name="bookings",
+        postgresql_where=sa.text("status = 'held'"),
+    )
+    op.drop_index(op.f("ix_bookings_club_id_start"), table_name="bookings")
+    op.drop_table("bookings")
     op.drop_index(op.f("ix_balance_entries_user_id"), table_name="balance_entries")
     op.drop_table("balance_entries")
     op.drop_index(op.f("ix_attendance_records_user_id_date"), table_name="attendance_records")
@@ -1309,6 +1735,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tournament_guests_user_id"), table_name="tournament_guests")
     op.drop_table("tournament_guests")
     op.drop_table("relays")
+    op.drop_index(op.f("ix_products_seller_id_status_title_id"), table_name="products")
+    op.drop_index(op.f("ix_products_club_id_status_price_cents_id"), table_name="products")
+    op.drop_index(op.f("ix_products_club_id_status_created_at_id"), table_name="products")
+    op.drop_table("products")
     op.drop_index(
         op.f("ix_practice_sessions_user_id_date_created_at_id"),
         table_name="practice_sessions",
@@ -1355,12 +1785,17 @@ def downgrade() -> None:
     op.drop_table("drills")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_check_ins_user_id"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_club_id_created_at_id"), table_name="check_ins")
+    op.drop_table("check_ins")
     op.drop_index(op.f("ix_certifications_user_id"), table_name="certifications")
     op.drop_index(op.f("ix_certifications_file_id"), table_name="certifications")
     op.drop_index(
         op.f("ix_certifications_certification_type_id_review_status"), table_name="certifications"
     )
     op.drop_table("certifications")
+    op.drop_index(op.f("ix_blocked_lanes_lane_id"), table_name="blocked_lanes")
+    op.drop_table("blocked_lanes")
     op.drop_index(op.f("ix_athlete_links_athlete_id"), table_name="athlete_links")
     op.drop_table("athlete_links")
     op.drop_index(op.f("ix_waiver_templates_club_id"), table_name="waiver_templates")
@@ -1375,6 +1810,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_lanes_club_id"), table_name="lanes")
     op.drop_table("lanes")
+    op.drop_index(op.f("ix_lane_blocks_club_id"), table_name="lane_blocks")
+    op.drop_table("lane_blocks")
     op.drop_table("certification_types")
     op.drop_table("booking_policies")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
