@@ -1,0 +1,110 @@
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+
+from tenring.extensions import db
+from tenring.results.scores.queries import select_score_totals
+from tenring.results.standings.cache import StandingsCache
+from tenring.results.standings.ranking import rank_results
+from tenring.results.standings.rows import StandingRow, Standings
+from tenring.tournaments.models import Registration, RegistrationStatus, Tournament
+from tenring.users.models import User
+
+# About 1.3 kB per row, including its JSON.
+MAX_CACHED_ROW_COUNT = 20_000
+
+_cache = StandingsCache(MAX_CACHED_ROW_COUNT)
+
+
+def get_standings(tournament: Tournament) -> Standings:
+    """The result is cached, so the transaction must have no uncommitted change to them."""
+    return get_standings_by_id([tournament])[tournament.id]
+
+
+def get_standings_by_id(tournaments: Collection[Tournament]) -> dict[UUID, Standings]:
+    """Return the standings of each tournament, with at most one SQL statement."""
+    standings_by_id = {
+        tournament.id: standings
+        for tournament in tournaments
+        if (standings := _cache.find_standings(tournament.id, tournament.standings_version))
+    }
+    uncached = [tournament for tournament in tournaments if tournament.id not in standings_by_id]
+    if uncached:
+        rows_by_id = _fetch_rows(uncached)
+        for tournament in uncached:
+            standings_by_id[tournament.id] = _rank_rows(tournament, rows_by_id[tournament.id])
+            _cache.store_standings(tournament.id, standings_by_id[tournament.id])
+    return standings_by_id
+
+
+def _rank_rows(tournament: Tournament, rows: list[StandingRow]) -> Standings:
+    ranked_rows = []
+    for row, placing in rank_results(rows, tournament.tie_break):
+        row.placing = placing
+        ranked_rows.append(row)
+    for division in tournament.divisions:
+        division_rows = [row for row in ranked_rows if row.division == division]
+        for row, placing in rank_results(division_rows, tournament.tie_break):
+            row.division_placing = placing
+    return Standings(tournament.standings_version, ranked_rows)
+
+
+def _fetch_rows(tournaments: Collection[Tournament]) -> defaultdict[UUID, list[StandingRow]]:
+    series_counts = {tournament.id: tournament.series_count for tournament in tournaments}
+    totals = select_score_totals(list(series_counts))
+    inner_tens = func.coalesce(totals.c.inner_tens, Registration.imported_inner_ten_count)
+    statement = (
+        select(
+            Registration.tournament_id,
+            totals.c.series_numbers,
+            totals.c.series_tenths,
+            totals.c.total_tenths,
+            inner_tens.label("inner_tens"),
+            Registration.shoot_off_tenths,
+            Registration.result_status,
+            totals.c.penalty_tenths,
+            Registration.user_id,
+            User.name,
+            Registration.home_club,
+            Registration.division,
+            Registration.start_number,
+            Registration.is_out_of_competition,
+        )
+        .join(User, User.id == Registration.user_id)
+        .outerjoin(
+            totals,
+            (totals.c.tournament_id == Registration.tournament_id)
+            & (totals.c.user_id == Registration.user_id),
+        )
+        .where(
+            Registration.tournament_id.in_(series_counts),
+            Registration.status == RegistrationStatus.CONFIRMED,
+        )
+        .order_by(Registration.start_number)
+    )
+
+    rows_by_id = defaultdict(list)
+    for row in db.session.execute(statement):
+        rows_by_id[row.tournament_id].append(_build_row(row, series_counts[row.tournament_id]))
+    return rows_by_id
+
+
+def _build_row(row: Row[*tuple[Any, ...]], series_count: int) -> StandingRow:
+    tenths_by_series = dict(zip(row.series_numbers or (), row.series_tenths or (), strict=True))
+    return StandingRow(
+        series_tenths=list(map(tenths_by_series.get, range(1, series_count + 1))),
+        total_tenths=row.total_tenths,
+        inner_tens=row.inner_tens,
+        shoot_off_tenths=row.shoot_off_tenths,
+        status=row.result_status,
+        penalty_tenths=row.penalty_tenths,
+        user_id=row.user_id,
+        name=row.name,
+        home_club=row.home_club,
+        division=row.division,
+        start_number=row.start_number,
+        is_out_of_competition=row.is_out_of_competition,
+    )
