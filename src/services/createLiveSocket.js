@@ -20,6 +20,9 @@ const createLiveSocket = ({ baseUrl, tokenStore, refreshAccessToken }) => {
     setTimeout(() => tokenStore.getTokens() && socket.connect(), REAUTHENTICATION_DELAY_MS);
   });
 
+  // The server closes the socket of a revoked session; the refused reconnection then signs out.
+  socket.on('disconnect', reason => reason === 'io server disconnect' && socket.connect());
+
   return socket;
 };
 
