@@ -104,6 +104,7 @@ def _queue_created_events(notification: Notification, recipients: list[Recipient
         payload = {
             "id": str(notification.id),
             "clubId": str(notification.club_id) if notification.club_id else None,
+            "category": notification.category.value,
             "title": notification.titles[locale],
             "body": notification.bodies[locale],
             "link": notification.link,
