@@ -599,6 +599,54 @@ def upgrade() -> None:
     op.create_index(op.f("ix_licenses_expires_on"), "licenses", ["expires_on"], unique=False)
     op.create_index(op.f("ix_licenses_file_id"), "licenses", ["file_id"], unique=False)
     op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("bracket_index", sa.Integer(), nullable=False),
+        sa.Column("division", sa.Text(), nullable=True),
+        sa.Column("round", sa.Integer(), nullable=False),
+        sa.Column("round_count", sa.Integer(), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("is_bye", sa.Boolean(), nullable=False),
+        sa.Column("seed_a", sa.Integer(), nullable=True),
+        sa.Column("seed_b", sa.Integer(), nullable=True),
+        sa.Column("athlete_a_id", sa.Uuid(), nullable=True),
+        sa.Column("athlete_b_id", sa.Uuid(), nullable=True),
+        sa.Column("winner_id", sa.Uuid(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lane_a_id", sa.Uuid(), nullable=True),
+        sa.Column("lane_b_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "winner_id IN (athlete_a_id, athlete_b_id)", name=op.f("ck_matches_winner_is_athlete")
+        ),
+        sa.ForeignKeyConstraint(
+            ["athlete_a_id"], ["users.id"], name=op.f("fk_matches_athlete_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["athlete_b_id"], ["users.id"], name=op.f("fk_matches_athlete_b_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["lane_a_id"], ["lanes.id"], name=op.f("fk_matches_lane_a_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["lane_b_id"], ["lanes.id"], name=op.f("fk_matches_lane_b_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_matches_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint(
+            "tournament_id",
+            "bracket_index",
+            "round",
+            "slot",
+            name=op.f("uq_matches_tournament_id_bracket_index_round_slot"),
+        ),
+    )
+    op.create_index(op.f("ix_matches_athlete_a_id"), "matches", ["athlete_a_id"], unique=False)
+    op.create_index(op.f("ix_matches_athlete_b_id"), "matches", ["athlete_b_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -799,6 +847,33 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('approved', 'captured')"),
     )
     op.create_table(
+        "penalties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("series", sa.Integer(), nullable=False),
+        sa.Column("deduction_tenths", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("deduction_tenths > 0", name=op.f("ck_penalties_deduction_positive")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_penalties_created_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_penalties_tournament_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_penalties_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_penalties")),
+    )
+    op.create_index(
+        op.f("ix_penalties_tournament_id_user_id_series"),
+        "penalties",
+        ["tournament_id", "user_id", "series"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_penalties_user_id"), "penalties", ["user_id"], unique=False)
+    op.create_table(
         "practice_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -923,6 +998,67 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_relays")),
         sa.UniqueConstraint("tournament_id", "number", name=op.f("uq_relays_tournament_id_number")),
+    )
+    op.create_table(
+        "score_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("series", sa.Integer(), nullable=False),
+        sa.Column("score_tenths", sa.Integer(), nullable=False),
+        sa.Column("inner_tens", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "current",
+                "replaced",
+                "superseded",
+                "late",
+                name="scorestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "keypad", "import", "restore", name="scoresource", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("entered_by_id", sa.Uuid(), nullable=False),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "inner_tens BETWEEN 0 AND 10", name=op.f("ck_score_entries_inner_tens_in_range")
+        ),
+        sa.CheckConstraint(
+            "score_tenths BETWEEN 0 AND 1090", name=op.f("ck_score_entries_score_in_range")
+        ),
+        sa.CheckConstraint("series >= 1", name=op.f("ck_score_entries_series_positive")),
+        sa.ForeignKeyConstraint(
+            ["entered_by_id"], ["users.id"], name=op.f("fk_score_entries_entered_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_score_entries_tournament_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_score_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_score_entries")),
+    )
+    op.create_index(
+        op.f("ix_score_entries_tournament_id_created_at_id"),
+        "score_entries",
+        ["tournament_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_score_entries_user_id"), "score_entries", ["user_id"], unique=False)
+    op.create_index(
+        "uq_score_entries_current_score",
+        "score_entries",
+        ["tournament_id", "user_id", "series"],
+        unique=True,
+        postgresql_where=sa.text("state = 'current'"),
     )
     op.create_table(
         "tournament_guests",
@@ -1221,6 +1357,63 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
+    )
+    op.create_table(
+        "match_results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("athlete_a_id", sa.Uuid(), nullable=False),
+        sa.Column("athlete_b_id", sa.Uuid(), nullable=False),
+        sa.Column("winner_id", sa.Uuid(), nullable=False),
+        sa.Column("score_a_tenths", sa.Integer(), nullable=True),
+        sa.Column("score_b_tenths", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "current",
+                "replaced",
+                "superseded",
+                "late",
+                name="scorestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entered_by_id", sa.Uuid(), nullable=False),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["athlete_a_id"], ["users.id"], name=op.f("fk_match_results_athlete_a_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["athlete_b_id"], ["users.id"], name=op.f("fk_match_results_athlete_b_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["entered_by_id"], ["users.id"], name=op.f("fk_match_results_entered_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_results_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_match_results_tournament_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["winner_id"], ["users.id"], name=op.f("fk_match_results_winner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_match_results")),
+    )
+    op.create_index(op.f("ix_match_results_match_id"), "match_results", ["match_id"], unique=False)
+    op.create_index(
+        op.f("ix_match_results_tournament_id"), "match_results", ["tournament_id"], unique=False
+    )
+    op.create_index(
+        "uq_match_results_current_result",
+        "match_results",
+        ["match_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'current'"),
     )
     op.create_table(
         "orders",
@@ -1707,6 +1900,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_club_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_id_created_at_id"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(
+        "uq_match_results_current_result",
+        table_name="match_results",
+        postgresql_where=sa.text("state = 'current'"),
+    )
+    op.drop_index(op.f("ix_match_results_tournament_id"), table_name="match_results")
+    op.drop_index(op.f("ix_match_results_match_id"), table_name="match_results")
+    op.drop_table("match_results")
     op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
     op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
@@ -1734,6 +1935,14 @@ def downgrade() -> None:
     op.drop_table("tournament_officers")
     op.drop_index(op.f("ix_tournament_guests_user_id"), table_name="tournament_guests")
     op.drop_table("tournament_guests")
+    op.drop_index(
+        "uq_score_entries_current_score",
+        table_name="score_entries",
+        postgresql_where=sa.text("state = 'current'"),
+    )
+    op.drop_index(op.f("ix_score_entries_user_id"), table_name="score_entries")
+    op.drop_index(op.f("ix_score_entries_tournament_id_created_at_id"), table_name="score_entries")
+    op.drop_table("score_entries")
     op.drop_table("relays")
     op.drop_index(op.f("ix_products_seller_id_status_title_id"), table_name="products")
     op.drop_index(op.f("ix_products_club_id_status_price_cents_id"), table_name="products")
@@ -1746,6 +1955,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_practice_sessions_lane_id"), table_name="practice_sessions")
     op.drop_table("practice_sessions")
+    op.drop_index(op.f("ix_penalties_user_id"), table_name="penalties")
+    op.drop_index(op.f("ix_penalties_tournament_id_user_id_series"), table_name="penalties")
+    op.drop_table("penalties")
     op.drop_index(
         "uq_payments_active_purchase",
         table_name="payments",
@@ -1765,6 +1977,9 @@ def downgrade() -> None:
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_matches_athlete_b_id"), table_name="matches")
+    op.drop_index(op.f("ix_matches_athlete_a_id"), table_name="matches")
+    op.drop_table("matches")
     op.drop_index(op.f("ix_licenses_file_id"), table_name="licenses")
     op.drop_index(op.f("ix_licenses_expires_on"), table_name="licenses")
     op.drop_table("licenses")
