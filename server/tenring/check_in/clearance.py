@@ -14,8 +14,20 @@ from tenring.eligibility.gate import Activity, IneligibilityReason, list_ineligi
 from tenring.extensions import db
 from tenring.lanes.models import Lane
 from tenring.payments.models import Payment, PaymentStatus
-from tenring.tournaments.models import Registration
+from tenring.tournaments.models import Registration, RelayAssignment
 from tenring.users.models import User
+
+
+@dataclass(frozen=True)
+class PublishedEntry:
+    """An entry as its athlete may see it: without the relay until the schedule is published."""
+
+    registration: Registration
+
+    @property
+    def assignment(self) -> RelayAssignment | None:
+        is_published = self.registration.tournament.schedule_published_at is not None
+        return self.registration.assignment if is_published else None
 
 
 @dataclass
@@ -25,6 +37,10 @@ class Clearance:
     entries: list[Registration] = field(default_factory=list)
     reasons: list[IneligibilityReason] = field(default_factory=list)
     check_in: CheckIn | None = None
+
+    @property
+    def published_entries(self) -> list[PublishedEntry]:
+        return [PublishedEntry(entry) for entry in self.entries]
 
     @property
     def due_payments(self) -> list[Payment]:

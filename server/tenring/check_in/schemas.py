@@ -35,9 +35,8 @@ class ClearanceAssignmentSchema(BaseSchema):
 
 
 class ClearanceEntrySchema(BaseSchema):
-    id = fields.UUID(required=True)
-    tournament_id = fields.UUID(required=True)
-    tournament_name = fields.String(attribute="tournament.name", required=True)
+    tournament_id = fields.UUID(attribute="registration.tournament_id", required=True)
+    tournament_name = fields.String(attribute="registration.tournament.name", required=True)
     assignment = fields.Nested(ClearanceAssignmentSchema, required=True, allow_none=True)
 
 
@@ -48,7 +47,9 @@ class ClearancePaymentSchema(PaymentSummarySchema):
 class ClearanceSchema(BaseSchema):
     person = fields.Nested(PersonSchema, required=True)
     bookings = fields.Nested(ClearanceBookingSchema, many=True, required=True)
-    entries = fields.Nested(ClearanceEntrySchema, many=True, required=True)
+    entries = fields.Nested(
+        ClearanceEntrySchema, many=True, attribute="published_entries", required=True
+    )
     reasons = fields.Nested(IneligibilityReasonSchema, many=True, required=True)
     due_payments = fields.Nested(ClearancePaymentSchema, many=True, required=True)
     is_cleared = fields.Boolean(required=True)

@@ -85,6 +85,13 @@ class OpeningPeriod(Entity):
     opens_at: Mapped[int]
     closes_at: Mapped[int]
 
+    def overlaps(self, other: "OpeningPeriod") -> bool:
+        return (
+            self.weekday == other.weekday
+            and self.opens_at < other.closes_at
+            and other.opens_at < self.closes_at
+        )
+
 
 class BookingPolicy(Entity):
     """A club without a row has the defaults of `get_booking_policy`."""

@@ -1,6 +1,5 @@
 from collections.abc import Iterable
 from datetime import date
-from itertools import pairwise
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -26,13 +25,12 @@ def list_opening_periods(club_id: UUID) -> list[OpeningPeriod]:
 def replace_opening_periods(club_id: UUID, values: list[dict[str, int]]) -> list[OpeningPeriod]:
     """Existing bookings outside the new periods stay."""
     periods = [OpeningPeriod(club_id=club_id, **period_values) for period_values in values]
-    periods.sort(key=lambda period: (period.weekday, period.opens_at))
     _validate_opening_periods(periods)
 
     lock_entity(Club, club_id)
     db.session.execute(delete(OpeningPeriod).where(OpeningPeriod.club_id == club_id))
     db.session.add_all(periods)
-    return periods
+    return list_opening_periods(club_id)
 
 
 def list_slots(opening_periods: Iterable[OpeningPeriod], day: date, zone: ZoneInfo) -> list[Period]:
@@ -48,19 +46,17 @@ def list_slots(opening_periods: Iterable[OpeningPeriod], day: date, zone: ZoneIn
     return sorted(slots)
 
 
-def _validate_opening_periods(sorted_periods: list[OpeningPeriod]) -> None:
-    for period in sorted_periods:
+def _validate_opening_periods(periods: list[OpeningPeriod]) -> None:
+    for index, period in enumerate(periods):
         if period.closes_at - period.opens_at < SLOT_MINUTES:
             raise InvalidInputError(
                 "opening_period_too_short",
-                f"closesAt must be at least {SLOT_MINUTES} minutes after opensAt "
-                f"on weekday={period.weekday}",
-                {"weekday": period.weekday},
+                f"periods[{index}].closesAt must be at least {SLOT_MINUTES} minutes after opensAt",
+                {"field": f"periods.{index}.closesAt"},
             )
-    for earlier, later in pairwise(sorted_periods):
-        if earlier.weekday == later.weekday and later.opens_at < earlier.closes_at:
+        if any(map(period.overlaps, periods[:index])):
             raise InvalidInputError(
                 "opening_periods_overlap",
-                f"two periods overlap on weekday={later.weekday}",
-                {"weekday": later.weekday},
+                f"periods[{index}] overlaps another period of weekday={period.weekday}",
+                {"field": f"periods.{index}.opensAt"},
             )

@@ -3,8 +3,12 @@ from uuid import uuid4
 
 import factory
 
-from tenring.bookings.models import Booking, BookingStatus
+from tenring.bookings.models import Booking, BookingStatus, ReservationKind
+from tenring.bookings.purchase import confirm_purchase, describe_purchase
+from tenring.bookings.reservations import LanePeriod, reserve_lanes
+from tenring.payments.service import approve_manual_payment, pay_from_balance
 from tests.lanes.factories import LaneFactory
+from tests.payments.factories import top_up_balance
 from tests.support.factories import AthleteFactory, BaseFactory
 
 
@@ -48,3 +52,34 @@ class HeldBookingFactory(BookingFactory):
 
 def build_booking_body(lane, start="2027-03-02T10:00Z", end="2027-03-02T10:30Z", **overrides):
     return {"id": uuid4(), "laneId": lane.id, "start": start, "end": end, **overrides}
+
+
+def build_block_body(*lanes, **overrides):
+    return {
+        "title": "Squad night",
+        "laneIds": [lane.id for lane in lanes],
+        "firstDate": "2027-03-02",
+        "startsAt": "10:00",
+        "endsAt": "12:00",
+        **overrides,
+    }
+
+
+def create_paid_booking(**values):
+    """Return a booking that was paid from the balance, which is 0 afterwards."""
+    booking = HeldBookingFactory(**values)
+    top_up_balance(booking.club, booking.user, booking.price_cents)
+    confirm_purchase(pay_from_balance(describe_purchase(booking.id), booking.user_id))
+    return booking
+
+
+def create_booking_with_due_payment(**values):
+    booking = HeldBookingFactory(**values)
+    confirm_purchase(approve_manual_payment(describe_purchase(booking.id), booking.user_id))
+    return booking
+
+
+def reserve_relay(lane, start="2027-03-02T10:00Z", end="2027-03-02T11:30Z", **overrides):
+    period = LanePeriod(lane.id, parse_instant(start), parse_instant(end))
+    values = {"kind": ReservationKind.RELAY, "owner_id": uuid4(), "title": "Winter Open"}
+    reserve_lanes(lane.club_id, [period], **values | overrides)
