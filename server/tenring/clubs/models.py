@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tenring.clubs.invite_codes import generate_invite_code
+from tenring.core.links import build_app_link
 from tenring.core.models import Base, Entity, build_enum_type
 from tenring.users.models import User
 
@@ -43,6 +44,10 @@ class Club(Entity):
     @property
     def currency_digits(self) -> int:
         return get_currency_precision(self.currency)
+
+    @property
+    def invite_url(self) -> str:
+        return build_app_link(f"join/{self.invite_code}")
 
     @property
     def zone(self) -> ZoneInfo:
@@ -87,6 +92,8 @@ class ProfileInvitation(Entity):
         ForeignKey("memberships.id", ondelete="CASCADE"), index=True
     )
     token_hash: Mapped[str] = mapped_column(unique=True)
+    # False when a guardian issued it.
+    is_from_organizer: Mapped[bool]
     expires_at: Mapped[datetime]
 
     membership: Mapped[Membership] = relationship()
@@ -98,7 +105,7 @@ class AthleteLink(Entity):
     __tablename__ = "athlete_links"
     __table_args__ = (UniqueConstraint("follower_id", "club_id", "athlete_id"),)
 
-    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"))
+    club_id: Mapped[UUID] = mapped_column(ForeignKey("clubs.id"), index=True)
     follower_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     athlete_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     is_guardian: Mapped[bool] = mapped_column(default=False)

@@ -26,6 +26,13 @@ class ClubCreateSchema(BaseSchema):
     currency = Text(3, required=True, validate=validate_currency)
 
 
+class ClubUpdateSchema(BaseSchema):
+    """The currency is fixed, because every stored amount is in it."""
+
+    name = Text()
+    timezone = Text(validate=validate_timezone)
+
+
 class ClubSchema(ClubCreateSchema):
     id = fields.UUID(required=True)
     currency_digits = fields.Integer(required=True)
@@ -35,6 +42,7 @@ class ManagedClubSchema(ClubSchema):
     """The club as its organizers see it."""
 
     invite_code = fields.String(required=True)
+    invite_url = fields.String(required=True)
 
 
 class MembershipCreateSchema(BaseSchema):

@@ -1,13 +1,23 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, or_, select, update
 
 from tenring.clubs.guardians import list_dependent_links
 from tenring.clubs.invite_codes import normalize_invite_code
-from tenring.clubs.models import Club, Membership, MembershipStatus, Role
+from tenring.clubs.models import (
+    AthleteLink,
+    Club,
+    Group,
+    GroupMember,
+    Membership,
+    MembershipStatus,
+    Role,
+)
 from tenring.clubs.permissions import find_membership
 from tenring.core.errors import NotFoundError
+from tenring.core.events import queue_user_event
 from tenring.core.queries import lock_entity
 from tenring.extensions import db
 from tenring.users.models import User
@@ -36,8 +46,41 @@ def add_membership(
     return membership
 
 
+def delete_membership(membership: Membership) -> None:
+    """Delete the membership with the person's athlete links and group rows in that club."""
+    club_id, user_id = membership.club_id, membership.user_id
+    follower_ids = db.session.scalars(
+        delete(AthleteLink)
+        .where(AthleteLink.club_id == club_id)
+        .where(or_(AthleteLink.follower_id == user_id, AthleteLink.athlete_id == user_id))
+        .returning(AthleteLink.follower_id)
+    ).all()
+    group_ids = select(Group.id).where(Group.club_id == club_id)
+    db.session.execute(
+        delete(GroupMember).where(
+            GroupMember.user_id == user_id, GroupMember.group_id.in_(group_ids)
+        )
+    )
+    unassign_coach(membership)
+    db.session.delete(membership)
+    db.session.flush()
+    queue_membership_changed(club_id, {user_id, *follower_ids})
+
+
+def unassign_coach(membership: Membership) -> None:
+    db.session.execute(
+        update(Group)
+        .where(Group.club_id == membership.club_id, Group.coach_id == membership.user_id)
+        .values(coach_id=None)
+    )
+
+
+def queue_membership_changed(club_id: UUID, user_ids: Iterable[UUID]) -> None:
+    """Make the users' apps refetch their roles, status and children."""
+    queue_user_event("membership.changed", {"clubId": str(club_id)}, user_ids)
+
+
 def join_club(user_id: UUID, invite_code: str, role: Role) -> Membership:
-    """A guest becomes a member; any other existing membership stays as it is."""
     club = db.session.scalar(
         select(Club).where(Club.invite_code == normalize_invite_code(invite_code))
     )
@@ -45,7 +88,11 @@ def join_club(user_id: UUID, invite_code: str, role: Role) -> Membership:
         raise NotFoundError(
             "invalid_invite_code", "inviteCode matches no club", {"field": "inviteCode"}
         )
+    return admit_member(club, user_id, role)
 
+
+def admit_member(club: Club, user_id: UUID, role: Role) -> Membership:
+    """A guest becomes a member; any other existing membership stays as it is."""
     lock_entity(User, user_id)
     membership = find_membership(user_id, club.id)
     if membership is None:

@@ -26,7 +26,7 @@ class MemberSegment(StrEnum):
     EXPIRING = "expiring"
     SUSPENDED = "suspended"
     GUESTS = "guests"
-    CURRENT_AND_SUSPENDED = "all"
+    ALL = "all"
 
 
 @dataclass(frozen=True)
@@ -65,7 +65,7 @@ def list_members(
         .join(Membership.user)
         .options(contains_eager(Membership.user), lazyload(Membership.club))
         .where(Membership.club_id == actor.club_id)
-        .where(_build_segment_condition(segment, actor.club.today))
+        .where(build_segment_condition(segment, actor.club.today))
         .where(*(func.strpos(folded_name, _fold_text(word)) > 0 for word in search.split()))
     )
     if roles:
@@ -97,7 +97,7 @@ def build_is_invited_condition() -> ColumnElement[bool]:
     )
 
 
-def _build_segment_condition(segment: MemberSegment | None, today: date) -> ColumnElement[bool]:
+def build_segment_condition(segment: MemberSegment | None, today: date) -> ColumnElement[bool]:
     is_active = Membership.status == MembershipStatus.ACTIVE
     age_years = func.date_part("year", func.age(today, User.date_of_birth))
     conditions: dict[MemberSegment | None, ColumnElement[bool]] = {
@@ -108,7 +108,7 @@ def _build_segment_condition(segment: MemberSegment | None, today: date) -> Colu
         & (Membership.expires_on <= today + EXPIRY_WARNING_PERIOD),
         MemberSegment.SUSPENDED: Membership.status == MembershipStatus.SUSPENDED,
         MemberSegment.GUESTS: Membership.status == MembershipStatus.GUEST,
-        MemberSegment.CURRENT_AND_SUSPENDED: Membership.status != MembershipStatus.GUEST,
+        MemberSegment.ALL: Membership.status != MembershipStatus.GUEST,
     }
     return conditions[segment]
 
