@@ -20,8 +20,8 @@ from tenring.core.tables import (
     parse_text,
     read_rows,
 )
-from tenring.member_admin.members.schemas import MAX_PHONE_LENGTH
 from tenring.member_admin.people import require_past_birth_date
+from tenring.users.schemas import MAX_PHONE_LENGTH
 
 TEMPLATE_COLUMN_KEYS = (
     "first_name",

@@ -45,7 +45,7 @@ def invite_managed_person(membership_id: UUID, send_mail: bool) -> service.Issue
 @login_required
 @blueprint.response(200, BulkInvitationResultSchema)
 def invite_all_managed_people(club_id: UUID) -> dict[str, int]:
-    """Mail an invitation to every member who has an address but no login, guardian or invitation."""
+    """Invite every member who has an address but no login, guardian or open invitation."""
     sent_count = service.invite_everyone(
         require_membership(current_user.id, club_id, Role.ORGANIZER)
     )

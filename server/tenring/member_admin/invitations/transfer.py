@@ -18,7 +18,7 @@ from tenring.users.models import User
 
 
 def transfer_membership(membership: Membership, account: User) -> Membership:
-    """Return the account's membership. Its name, birth date and contact details stay as they are."""
+    """Return the account's membership. The account's own profile does not change."""
     person_id = membership.user_id
     invalidate_user_standings(person_id)
     _delete_duplicates(membership, account.id)
@@ -88,7 +88,7 @@ def _require_new_link_approvals(membership: Membership) -> None:
 
 
 def _reassign_references(person_id: UUID, account_id: UUID) -> None:
-    """A managed person has one club, so every row that references them is part of the membership."""
+    """A managed person has one club, so every row that references them belongs to it."""
     columns = [
         foreign_key.parent
         for table in Base.metadata.tables.values()

@@ -5,9 +5,7 @@ from tenring.core.pagination import PageQuerySchema, PageSchema
 from tenring.core.schemas import BaseSchema, CalendarDate, EmailAddress, Text
 from tenring.member_admin.families.schemas import AthleteLinkSchema
 from tenring.member_admin.members.directory import MemberSegment
-from tenring.users.schemas import PersonSchema
-
-MAX_PHONE_LENGTH = 40
+from tenring.users.schemas import MAX_PHONE_LENGTH, PersonSchema
 
 
 class MemberQuerySchema(PageQuerySchema):

@@ -1,12 +1,11 @@
-import io
 from datetime import date
 
-import openpyxl
 import pytest
 
 from tenring.core.csv_export import encode_csv
 from tenring.core.errors import InvalidInputError
 from tenring.core.tables import build_positional_table, find_table, parse_decimal, read_rows
+from tests.core.tables.files import encode_xlsx
 
 ALIASES = {"name": ["Nom"], "series_1": ["Série 1"]}
 EXPECTED_RECORDS = [("Müller", 104.1), ("田中", 99.0)]
@@ -21,15 +20,6 @@ def parse_records(table):
         (table.get_text(row, "name"), float(table.parse_cell(row, "series_1", parse_decimal) or 0))
         for row in table.rows
     ]
-
-
-def encode_xlsx(rows):
-    workbook = openpyxl.Workbook()
-    for row in rows:
-        workbook.active.append(row)
-    output = io.BytesIO()
-    workbook.save(output)
-    return output.getvalue()
 
 
 @pytest.mark.parametrize(
