@@ -90,7 +90,7 @@ def test_dry_run_previews_without_writing(client):
     [
         CLEAN_FILE,
         "Name,DOB\nAnna Weber,\nAnna Weber,2001-01-01\nAnna Weber,1970-01-01",
-        "Name,Email,Group\nAnna Weber,a@example.org,Juniors\nAnna Weber,b@example.org,\nAnna Weber,,",
+        "Name,Email,Group\nAnna,a@example.org,Juniors\nAnna,b@example.org,\nAnna,,",
     ],
 )
 def test_repeated_import_changes_nothing(client, content):
