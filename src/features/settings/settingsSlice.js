@@ -4,7 +4,7 @@ import { applyLanguage } from '../../i18n';
 const settingsSlice = createSlice({
   name: 'settings',
   // A null `language` follows the device.
-  initialState: { language: null, themeMode: 'system' },
+  initialState: { language: null, themeMode: 'system', hasRequestedPushPermission: false },
   reducers: {
     setLanguage(state, { payload }) {
       state.language = payload;
@@ -12,15 +12,20 @@ const settingsSlice = createSlice({
     setThemeMode(state, { payload }) {
       state.themeMode = payload;
     },
+    markPushPermissionRequested(state) {
+      state.hasRequestedPushPermission = true;
+    },
   },
   selectors: {
     selectLanguage: state => state.language,
     selectThemeMode: state => state.themeMode,
+    selectHasRequestedPushPermission: state => state.hasRequestedPushPermission,
   },
 });
 
-export const { setThemeMode } = settingsSlice.actions;
-export const { selectLanguage, selectThemeMode } = settingsSlice.selectors;
+export const { setThemeMode, markPushPermissionRequested } = settingsSlice.actions;
+export const { selectLanguage, selectThemeMode, selectHasRequestedPushPermission } =
+  settingsSlice.selectors;
 
 export const changeLanguage =
   language =>

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useGetCurrentUserQuery, useUpdateCurrentUserMutation } from '../../api';
 import { selectIsOnline } from '../../api/connectionSlice';
 
-/** Keeps the account's locale, in which mail is written, equal to the app's language. */
+/** Keeps the account's locale, which mail and the inbox use, equal to the app's language. */
 const useAccountLocaleSync = () => {
   const { language } = useTranslation().i18n;
   const isOnline = useSelector(selectIsOnline);

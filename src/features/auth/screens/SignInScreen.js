@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useSignInMutation } from '../../../api';
+import { useGetSignInOptionsQuery, useSignInMutation } from '../../../api';
 import {
   EmailField,
   PasswordField,
@@ -13,6 +13,8 @@ import {
 import { buildEmailSchema, yup } from '../../../utils/validation';
 import LanguageButton from '../../settings/components/LanguageButton';
 import BrandScreen from '../components/BrandScreen';
+import FederatedSignInButton from '../components/FederatedSignInButton';
+import ForgotPasswordButton from '../components/ForgotPasswordButton';
 import { startSession } from '../session';
 
 const schema = yup.object({
@@ -23,6 +25,7 @@ const schema = yup.object({
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
+  const provider = useGetSignInOptionsQuery().data?.provider;
   const [signIn] = useSignInMutation();
   const form = useApiForm({
     schema,
@@ -43,7 +46,9 @@ const SignInScreen = ({ navigation }) => {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField control={form.control} enterKeyHint="go" onSubmitEditing={form.submitForm} />
+      <ForgotPasswordButton getEmail={() => form.getValues('email')} />
       <SubmitButton form={form} label={t('signIn.submit')} />
+      {provider && <FederatedSignInButton provider={provider} />}
       <Row gap="xs" justify="center" wrap>
         <Text variant="bodySmall" color="textMuted">
           {t('signIn.newHere')}

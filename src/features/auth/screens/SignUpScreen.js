@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSignUpMutation } from '../../../api';
-import {
-  DateField,
-  EmailField,
-  FormScreen,
-  PasswordField,
-  TextField,
-  useApiForm,
-} from '../../../components';
-import { addToDate, getToday } from '../../../utils/dates';
+import { EmailField, FormScreen, useApiForm } from '../../../components';
 import { buildEmailSchema, buildNameSchema, yup } from '../../../utils/validation';
 import LanguageButton from '../../settings/components/LanguageButton';
-import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '../passwordSchema';
+import BirthDateField from '../components/BirthDateField';
+import FullNameField from '../components/FullNameField';
+import NewPasswordField from '../components/NewPasswordField';
+import { newPasswordSchema } from '../passwordSchema';
 import { startSession } from '../session';
-
-const INITIAL_AGE_YEARS = 25;
 
 const schema = yup.object({
   name: buildNameSchema(),
@@ -44,27 +37,10 @@ const SignUpScreen = () => {
       submitLabel={t('signUp.submit')}
       actions={<LanguageButton />}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('form.fullName')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <FullNameField control={form.control} />
       <EmailField control={form.control} />
-      <PasswordField
-        control={form.control}
-        autoComplete="new-password"
-        hint={t('validation.minLength', { min: MIN_PASSWORD_LENGTH })}
-      />
-      <DateField
-        control={form.control}
-        name="dateOfBirth"
-        label={t('form.dateOfBirth')}
-        hint={t('signUp.dateOfBirthHint')}
-        maxDate={getToday()}
-        initialDate={addToDate(getToday(), -INITIAL_AGE_YEARS, 'years')}
-      />
+      <NewPasswordField control={form.control} />
+      <BirthDateField control={form.control} hint={t('signUp.dateOfBirthHint')} />
     </FormScreen>
   );
 };
