@@ -359,6 +359,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_athlete_links_athlete_id"), "athlete_links", ["athlete_id"], unique=False
     )
+    op.create_index(op.f("ix_athlete_links_club_id"), "athlete_links", ["club_id"], unique=False)
     op.create_table(
         "blocked_lanes",
         sa.Column("block_id", sa.Uuid(), nullable=False),
@@ -1532,6 +1533,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("is_from_organizer", sa.Boolean(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -2011,6 +2013,7 @@ def downgrade() -> None:
     op.drop_table("certifications")
     op.drop_index(op.f("ix_blocked_lanes_lane_id"), table_name="blocked_lanes")
     op.drop_table("blocked_lanes")
+    op.drop_index(op.f("ix_athlete_links_club_id"), table_name="athlete_links")
     op.drop_index(op.f("ix_athlete_links_athlete_id"), table_name="athlete_links")
     op.drop_table("athlete_links")
     op.drop_index(op.f("ix_waiver_templates_club_id"), table_name="waiver_templates")
