@@ -8,6 +8,10 @@ def get_app_path(tournament: Tournament) -> str:
     return f"tournaments/{tournament.id}"
 
 
+def build_member_url(tournament: Tournament) -> str:
+    return build_app_link(get_app_path(tournament))
+
+
 def build_entry_url(tournament: Tournament) -> str:
     return build_app_link(f"enter/{tournament.entry_token}")
 

@@ -1,9 +1,18 @@
 import secrets
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -97,6 +106,22 @@ class Tournament(Entity):
     club: Mapped[Club] = relationship(lazy="joined", innerjoin=True)
     officers: Mapped[list[User]] = relationship(secondary="tournament_officers", order_by=User.name)
 
+    @property
+    def is_before_deadline(self) -> bool:
+        return datetime.now(UTC) < self.registration_deadline
+
+    @property
+    def is_registration_open(self) -> bool:
+        return self.status is TournamentStatus.OPEN and self.is_before_deadline
+
+    @property
+    def first_day_start(self) -> datetime:
+        return self.club.get_day_start(self.start_date)
+
+    @property
+    def last_day_end(self) -> datetime:
+        return self.club.get_day_start(self.end_date + timedelta(days=1))
+
 
 class TournamentOfficer(Base):
     """A range officer, who may check in and score in this tournament only."""
@@ -145,6 +170,8 @@ class Registration(Entity):
     # The athlete, a guardian or an organizer.
     created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     status: Mapped[RegistrationStatus]
+    # Orders the waitlist independently of the hosts' clocks.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     # One of `Tournament.divisions`, or null for an entry that is ranked overall only.
     division: Mapped[str | None]
     home_club: Mapped[str] = mapped_column(default="")
@@ -155,7 +182,7 @@ class Registration(Entity):
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"), index=True)
     # When the entry was promoted from the waitlist.
     offered_at: Mapped[datetime | None]
-    # The end of the payment hold or of the waitlist offer.
+    # The end of the payment hold or waitlist offer. Confirming or withdrawing clears it.
     expires_at: Mapped[datetime | None]
     checked_in_at: Mapped[datetime | None]
     result_status: Mapped[ResultStatus | None]
@@ -171,11 +198,12 @@ class Registration(Entity):
 
     @property
     def is_expired(self) -> bool:
-        return (
-            self.status is RegistrationStatus.PENDING_PAYMENT
-            and self.expires_at is not None
-            and self.expires_at <= datetime.now(UTC)
-        )
+        """True from `expires_at` on, whether or not the entry has been released yet."""
+        return self.expires_at is not None and self.expires_at <= datetime.now(UTC)
+
+    @property
+    def current_status(self) -> RegistrationStatus:
+        return RegistrationStatus.WITHDRAWN if self.is_expired else self.status
 
 
 class Relay(Entity):

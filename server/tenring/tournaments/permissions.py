@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, true, union_all
 
 from tenring.clubs.models import AthleteLink, Membership, MembershipStatus, Role
-from tenring.clubs.permissions import require_membership
+from tenring.clubs.permissions import can_act_for, require_membership
 from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.core.queries import get_entity
 from tenring.extensions import db
@@ -38,7 +38,7 @@ class TournamentAccess:
 def require_viewer(user_id: UUID, tournament_id: UUID) -> TournamentAccess:
     tournament = get_entity(Tournament, tournament_id)
     membership = require_membership(user_id, tournament.club_id, allow_guest=True)
-    if not _is_visible(tournament, membership):
+    if not can_view_tournament(membership, tournament):
         raise NotFoundError("not_found", f"resource does not exist for user_id={user_id}")
     return TournamentAccess(tournament, membership)
 
@@ -57,6 +57,16 @@ def require_organizer(user_id: UUID, tournament_id: UUID) -> TournamentAccess:
     if not access.is_organizer:
         raise ForbiddenError("role_required", f"requires one of roles={Role.ORGANIZER}")
     return access
+
+
+def require_entry_holder(user_id: UUID, registration: Registration) -> None:
+    """Allow the athlete, their guardians and the club's organizers."""
+    membership = require_membership(user_id, registration.tournament.club_id, allow_guest=True)
+    if user_id != registration.user_id and not can_act_for(membership, registration.user_id):
+        raise ForbiddenError(
+            "cannot_act_for_athlete",
+            f"user_id={user_id} cannot act for athlete_id={registration.user_id}",
+        )
 
 
 def is_club_organizer(membership: Membership) -> bool:
@@ -84,6 +94,17 @@ def list_followed_ids(membership: Membership) -> set[UUID]:
     return set(db.session.scalars(statement))
 
 
+def can_view_tournament(membership: Membership, tournament: Tournament) -> bool:
+    if tournament.status is TournamentStatus.DRAFT:
+        return is_club_organizer(membership)
+    if membership.status is not MembershipStatus.GUEST:
+        return True
+    statement = select(Tournament.id).where(
+        Tournament.id == tournament.id, _build_guest_filter(membership.user_id)
+    )
+    return db.session.scalar(statement) is not None
+
+
 def _build_guest_filter(user_id: UUID) -> ColumnElement[bool]:
     return Tournament.id.in_(
         union_all(
@@ -93,14 +114,3 @@ def _build_guest_filter(user_id: UUID) -> ColumnElement[bool]:
             .correlate(None),
         )
     )
-
-
-def _is_visible(tournament: Tournament, membership: Membership) -> bool:
-    if tournament.status is TournamentStatus.DRAFT:
-        return is_club_organizer(membership)
-    if membership.status is not MembershipStatus.GUEST:
-        return True
-    statement = select(Tournament.id).where(
-        Tournament.id == tournament.id, _build_guest_filter(membership.user_id)
-    )
-    return db.session.scalar(statement) is not None

@@ -2,11 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from tenring.core.events import queue_event
-from tenring.extensions import db
-from tenring.tournaments.models import Registration, Tournament
+from tenring.tournaments.locking import lock_entered_tournaments
+from tenring.tournaments.models import Tournament
 
 
 def get_tournament_room(tournament_id: UUID) -> str:
@@ -30,13 +28,5 @@ def invalidate_standings(tournament: Tournament) -> None:
 
 def invalidate_user_standings(user_id: UUID) -> None:
     """Lock and invalidate every tournament that the user entered, after a rename or deletion."""
-    entered_ids = select(Registration.tournament_id).where(Registration.user_id == user_id)
-    tournaments = db.session.scalars(
-        select(Tournament)
-        .where(Tournament.id.in_(entered_ids))
-        .order_by(Tournament.id)
-        .with_for_update(key_share=True, of=Tournament)
-        .execution_options(populate_existing=True)
-    )
-    for tournament in tournaments:
+    for tournament in lock_entered_tournaments(user_id):
         invalidate_standings(tournament)

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, time, timedelta
 import factory
 
 from tenring.disciplines.catalog import DisciplineKey
+from tenring.payments.models import PaymentPurpose
 from tenring.tournaments.models import (
     Registration,
     RegistrationStatus,
@@ -13,6 +14,7 @@ from tenring.tournaments.models import (
     TournamentStatus,
 )
 from tests.lanes.factories import LaneFactory
+from tests.payments.factories import PaymentFactory
 from tests.support.factories import AthleteFactory, BaseFactory, ClubFactory
 
 
@@ -84,3 +86,15 @@ class RelayAssignmentFactory(BaseFactory):
     registration = factory.SubFactory(
         RegistrationFactory, tournament=factory.SelfAttribute("..relay.tournament")
     )
+
+
+def create_paid_registration(tournament, payment_factory=PaymentFactory, **values):
+    registration = RegistrationFactory(tournament=tournament, **values)
+    registration.payment = payment_factory(
+        club=tournament.club,
+        payer=registration.user,
+        purpose=PaymentPurpose.REGISTRATION,
+        reference_id=registration.id,
+        amount_cents=tournament.fee_cents,
+    )
+    return registration

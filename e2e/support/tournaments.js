@@ -1,0 +1,41 @@
+const { randomUUID } = require('node:crypto');
+const moment = require('moment-timezone');
+
+/** Creates a free ranking draft that starts in 30 days. `values` override the request's fields. */
+const createTournament = (organizer, club, values = {}) => {
+  const startDate =
+    values.startDate ?? moment.tz(club.timezone).add(30, 'days').format('YYYY-MM-DD');
+  return organizer.post('/tournaments', {
+    clubId: club.id,
+    name: 'Harbour Open',
+    venue: 'Harbour Range',
+    startDate,
+    endDate: startDate,
+    discipline: 'air_rifle_10m',
+    format: 'ranking',
+    feeCents: 0,
+    capacity: 64,
+    registrationDeadline: moment.tz(startDate, club.timezone).endOf('day').toISOString(),
+    ...values,
+  });
+};
+
+const publishTournament = async (organizer, club, values) => {
+  const draft = await createTournament(organizer, club, values);
+  return organizer.post(`/tournaments/${draft.id}/publish`);
+};
+
+const registerAthlete = (account, tournament, values = {}) =>
+  account.post('/registrations', { id: randomUUID(), tournamentId: tournament.id, ...values });
+
+/** Enters athletes without a login, with start numbers in order. Each entry has `user.id`. */
+const addGuestEntries = async (organizer, tournament, names, values = {}) => {
+  const entries = [];
+  for (const guestName of names) {
+    const body = { id: randomUUID(), guestName, isComplimentary: true, ...values };
+    entries.push(await organizer.post(`/tournaments/${tournament.id}/entries`, body));
+  }
+  return entries;
+};
+
+module.exports = { addGuestEntries, createTournament, publishTournament, registerAthlete };
