@@ -600,6 +600,50 @@ def upgrade() -> None:
     op.create_index(op.f("ix_licenses_expires_on"), "licenses", ["expires_on"], unique=False)
     op.create_index(op.f("ix_licenses_file_id"), "licenses", ["file_id"], unique=False)
     op.create_table(
+        "logistics_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "permit",
+                "venue",
+                "equipment",
+                "security",
+                name="logisticscategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("due_on", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("todo", "doing", "done", name="logisticsstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_logistics_items_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_logistics_items_tournament_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logistics_items")),
+    )
+    op.create_index(
+        op.f("ix_logistics_items_owner_id"), "logistics_items", ["owner_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_logistics_items_tournament_id"), "logistics_items", ["tournament_id"], unique=False
+    )
+    op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tournament_id", sa.Uuid(), nullable=False),
@@ -1360,6 +1404,27 @@ def upgrade() -> None:
         op.f("ix_license_reviews_club_id"), "license_reviews", ["club_id"], unique=False
     )
     op.create_table(
+        "logistics_attachments",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["logistics_items.id"],
+            name=op.f("fk_logistics_attachments_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_logistics_attachments_upload_id")
+        ),
+        sa.PrimaryKeyConstraint("item_id", "upload_id", name=op.f("pk_logistics_attachments")),
+    )
+    op.create_index(
+        op.f("ix_logistics_attachments_upload_id"),
+        "logistics_attachments",
+        ["upload_id"],
+        unique=False,
+    )
+    op.create_table(
         "match_results",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tournament_id", sa.Uuid(), nullable=False),
@@ -1570,6 +1635,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("division", sa.Text(), nullable=True),
         sa.Column("home_club", sa.Text(), nullable=False),
         sa.Column("start_number", sa.Integer(), nullable=True),
@@ -1910,6 +1976,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_match_results_tournament_id"), table_name="match_results")
     op.drop_index(op.f("ix_match_results_match_id"), table_name="match_results")
     op.drop_table("match_results")
+    op.drop_index(op.f("ix_logistics_attachments_upload_id"), table_name="logistics_attachments")
+    op.drop_table("logistics_attachments")
     op.drop_index(op.f("ix_license_reviews_club_id"), table_name="license_reviews")
     op.drop_table("license_reviews")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
@@ -1982,6 +2050,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_matches_athlete_b_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_athlete_a_id"), table_name="matches")
     op.drop_table("matches")
+    op.drop_index(op.f("ix_logistics_items_tournament_id"), table_name="logistics_items")
+    op.drop_index(op.f("ix_logistics_items_owner_id"), table_name="logistics_items")
+    op.drop_table("logistics_items")
     op.drop_index(op.f("ix_licenses_file_id"), table_name="licenses")
     op.drop_index(op.f("ix_licenses_expires_on"), table_name="licenses")
     op.drop_table("licenses")
