@@ -1,5 +1,6 @@
 import pytest
 
+from tenring.marketplace.departure import remove_from_marketplace
 from tenring.marketplace.models import OrderStatus, ProductStatus
 from tenring.marketplace.personal_data import delete_personal_data, export_personal_data
 from tenring.payments.ledger import get_balance_cents
@@ -44,3 +45,12 @@ def test_export_of_seller_omits_orders_of_buyers():
 
     assert [item["title"] for item in data["products"]] == ["Cap"]
     assert data["orders"] == []
+
+
+def test_leaving_one_club_keeps_listings_in_another():
+    product = ProductFactory()
+    other_product = ProductFactory(seller=product.seller)
+
+    remove_from_marketplace(product.club_id, product.seller_id)
+
+    assert (product.status, other_product.status) == (ProductStatus.ARCHIVED, ProductStatus.ACTIVE)
