@@ -1,5 +1,6 @@
 import { useListOwnMembershipsQuery } from '../api';
 import { useDisciplines } from '../features/disciplines/hooks';
+import usePushNotifications from '../features/notifications/usePushNotifications';
 import useAccountLocaleSync from '../features/settings/useAccountLocaleSync';
 import useLiveEvent from '../services/useLiveEvent';
 
@@ -9,6 +10,7 @@ const SessionEffects = () => {
   useLiveEvent('membership.changed', () => membershipsQuery.refetch());
   useDisciplines();
   useAccountLocaleSync();
+  usePushNotifications();
   return null;
 };
 

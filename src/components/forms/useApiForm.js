@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useCallback, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { getErrorMessage, getFieldErrors, isApiError } from '../../api/errors';
 import { useServices } from '../../services/ServicesContext';
@@ -10,6 +11,18 @@ import { useServices } from '../../services/ServicesContext';
 const useApiForm = ({ schema, onSubmit, ...options }) => {
   const { crashReporter } = useServices();
   const form = useForm({ resolver: yupResolver(schema), ...options });
+  const [blockReasons] = useState(() => new Map());
+
+  /** Refuses submission with `message` until the returned function is called. */
+  const blockSubmit = useCallback(
+    (name, message) => {
+      blockReasons.set(name, message);
+      return () => {
+        blockReasons.delete(name);
+      };
+    },
+    [blockReasons],
+  );
 
   const showError = error => {
     const fieldErrors = getFieldErrors(error).filter(
@@ -24,6 +37,11 @@ const useApiForm = ({ schema, onSubmit, ...options }) => {
   };
 
   const submitForm = form.handleSubmit(async values => {
+    const [blockReason] = blockReasons.values();
+    if (blockReason) {
+      form.setError('root', { message: blockReason });
+      return;
+    }
     try {
       await onSubmit(values);
     } catch (error) {
@@ -34,7 +52,7 @@ const useApiForm = ({ schema, onSubmit, ...options }) => {
     }
   });
 
-  return { ...form, submitForm };
+  return { ...form, submitForm, blockSubmit };
 };
 
 export default useApiForm;
