@@ -192,3 +192,14 @@ def test_disqualifying_champion_moves_placements_up(api, entries):
     api.update_result(entries[0], status="dsq")
 
     assert list_placements(api) == [(1, "Seed 2"), (2, "Seed 4"), (3, "Seed 3")]
+
+
+def test_athlete_result_has_rank_of_bracket(api, entries):
+    save_matches(api, FIRST_SEMI_FINAL, SECOND_SEMI_FINAL)
+    api.save_match(FINAL, B_WINS)
+    api.tournament.status = TournamentStatus.FINISHED
+    path = f"/clubs/{api.tournament.club_id}/athletes/{entries[1].user_id}/results"
+
+    [result] = api.send_request("GET", path).json["items"]
+
+    assert (result["standing"]["rank"], result["finalRank"]) == (2, 1)

@@ -1,1 +1,7 @@
-export default {};
+import LiveScreen from './screens/LiveScreen';
+
+export default {
+  club: {
+    Live: { screen: LiveScreen, linking: 'tournaments/:tournamentId/live' },
+  },
+};

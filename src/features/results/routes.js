@@ -1,1 +1,7 @@
-export default {};
+import AthleteResultsScreen from './screens/AthleteResultsScreen';
+
+export default {
+  club: {
+    AthleteResults: { screen: AthleteResultsScreen, linking: 'athletes/:userId/results' },
+  },
+};

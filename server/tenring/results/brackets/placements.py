@@ -1,4 +1,4 @@
-"""The final order of the semi-finalists of each decided bracket."""
+"""The final order of the athletes of each bracket whose final is decided."""
 
 from collections import defaultdict
 from collections.abc import Mapping
@@ -28,7 +28,7 @@ def list_placements_by_id(
     matches_by_bracket = defaultdict(list)
     for match in db.session.scalars(
         select(Match)
-        .where(Match.tournament_id.in_(standings_by_id), Match.round >= Match.round_count - 1)
+        .where(Match.tournament_id.in_(standings_by_id))
         .order_by(Match.bracket_index, Match.slot)
     ):
         matches_by_bracket[match.tournament_id, match.division].append(match)
@@ -50,12 +50,15 @@ def list_placements_by_id(
 
 
 def _group_by_outcome(matches: list[Match]) -> list[list[UUID | None]]:
-    """Without a decided bronze match, the losers of the semi-finals share a rank."""
+    """The losers of one round share a rank, unless a bronze match separates them."""
     last_round = {match.slot: match for match in matches if match.round == match.round_count}
     final, bronze = last_round[FINAL_SLOT], last_round.get(BRONZE_SLOT)
     if final.winner_id is None:
         return []
-    groups: list[list[UUID | None]] = [[final.winner_id], [final.loser_id]]
+    loser_groups = [
+        [match.loser_id for match in matches if match.round == round_number]
+        for round_number in range(final.round - 1, 0, -1)
+    ]
     if bronze and bronze.winner_id:
-        return [*groups, [bronze.winner_id], [bronze.loser_id]]
-    return [*groups, [match.loser_id for match in matches if match.round < match.round_count]]
+        loser_groups[:1] = [[bronze.winner_id], [bronze.loser_id]]
+    return [[final.winner_id], [final.loser_id], *loser_groups]

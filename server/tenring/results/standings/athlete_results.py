@@ -22,8 +22,8 @@ class AthleteResult:
     tournament: Tournament
     standing: StandingRow
     ranked_athlete_count: int
-    # 1 to 4 for the semi-finalists of a bracket.
-    bracket_rank: int | None
+    # The rank in a decided bracket, or else in the standings.
+    final_rank: int | None
 
 
 def list_athlete_results(
@@ -51,7 +51,9 @@ def list_athlete_results(
         bracket_ranks = {item.user_id: item.rank for item in placements_by_id[tournament.id]}
         ranked_count = sum(row.placing.rank is not None for row in rows)
         results += [
-            AthleteResult(tournament, row, ranked_count, bracket_ranks.get(user_id))
+            AthleteResult(
+                tournament, row, ranked_count, bracket_ranks.get(user_id, row.placing.rank)
+            )
             for row in rows
             if row.user_id == user_id
         ]

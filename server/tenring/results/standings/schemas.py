@@ -90,7 +90,7 @@ class AthleteResultSchema(BaseSchema):
     tournament = fields.Nested(ScoredTournamentSchema, required=True)
     standing = fields.Nested(StandingRowSchema, required=True)
     ranked_athlete_count = fields.Integer(required=True)
-    bracket_rank = fields.Integer(required=True, allow_none=True)
+    final_rank = fields.Integer(required=True, allow_none=True)
 
 
 class AthleteResultPageSchema(PageSchema):

@@ -1,0 +1,91 @@
+import { useImperativeHandle, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../../api/errors';
+import { Banner, Card, Row, Stepper, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { getDecimalSeparator } from '../../../utils/numbers';
+import { applyScoreKey, formatScore, validateSeries } from '../../disciplines/scores';
+
+const THREE_DIGITS = /^\d{3}$/;
+
+/** A fourth digit can only be the decimal, so 1036 is read as 103.6. */
+const applyKey = (text, key) =>
+  applyScoreKey(THREE_DIGITS.test(text) && /\d/.test(key) ? `${text}.` : text, key);
+
+/**
+ * The score being typed and its inner tens. The state is here, so that a key press renders nothing
+ * else. `ref` has `pressKey(key)` and `readValue()`, which returns null while the input is invalid.
+ */
+const SeriesInput = ({ ref, series, savedScore, discipline, isCompact }) => {
+  const { t } = useTranslation('scoring');
+  const [text, setText] = useState('');
+  const [editedInnerTens, setEditedInnerTens] = useState(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const score = text ? Number(text) : (savedScore?.score ?? null);
+  // Null means "not counted", which keeps an imported total of inner tens in force.
+  const innerTens = editedInnerTens ?? savedScore?.innerTens ?? null;
+  const error = score !== null && validateSeries(discipline, score, innerTens ?? 0);
+  const isMissing = score === null && wasSubmitted;
+
+  useImperativeHandle(ref, () => ({
+    pressKey: key => setText(currentText => applyKey(currentText, key)),
+    readValue: () => {
+      setWasSubmitted(true);
+      return score === null || error ? null : { score, innerTens };
+    },
+  }));
+
+  const cardStyle = [styles.card, isCompact && styles.compactCard];
+  const typedColor = error ? 'danger' : 'text';
+
+  return (
+    <>
+      <Row align="stretch" style={styles.row}>
+        <Card isHighlighted accessible style={[cardStyle, styles.scoreCard]}>
+          <Text variant="label" color="textMuted">
+            {t('results:series', { number: series })}
+          </Text>
+          <Text
+            variant={isCompact ? 'display' : 'displayLarge'}
+            color={text ? typedColor : 'textMuted'}
+            aria-live="polite"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            isNumeric
+          >
+            {text ? text.replace('.', getDecimalSeparator()) : formatScore(score, discipline)}
+          </Text>
+        </Card>
+        <Card style={[cardStyle, styles.innerTensCard]}>
+          <Text variant="label" color="textMuted">
+            {t('innerTens')}
+          </Text>
+          <Row style={styles.stepper}>
+            <Stepper
+              label={t('innerTens')}
+              value={innerTens ?? 0}
+              max={discipline.shotsPerSeries}
+              onChange={setEditedInnerTens}
+            />
+          </Row>
+        </Card>
+      </Row>
+      {(error || isMissing) && (
+        <Banner tone="danger" message={error ? getErrorMessage(error) : t('scoreMissing')} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm },
+  card: { gap: 0 },
+  compactCard: { paddingHorizontal: 10, paddingVertical: spacing.sm },
+  scoreCard: { flex: 1 },
+  innerTensCard: { alignItems: 'center' },
+  stepper: { flexGrow: 1 },
+});
+
+export default SeriesInput;
