@@ -19,7 +19,6 @@ from tenring.notifications import personal_data as notifications
 from tenring.payments import personal_data as payments
 from tenring.results import personal_data as results
 from tenring.tournaments import personal_data as tournaments
-from tenring.tournaments.standings_version import invalidate_user_standings
 from tenring.training import personal_data as training
 from tenring.uploads.cleanup import delete_unreferenced_uploads
 from tenring.uploads.models import Upload
@@ -64,7 +63,6 @@ def delete_account(user: User) -> Sequence[UUID]:
     """Return the ids of the uploads whose files must be removed after the commit."""
     for club in lock_organized_clubs(user.id):
         require_other_organizer(club, user.id)
-    invalidate_user_standings(user.id)
     name = user.name
     club_ids = list(
         db.session.scalars(select(Membership.club_id).where(Membership.user_id == user.id))

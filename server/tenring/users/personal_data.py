@@ -14,7 +14,10 @@ from tenring.users.schemas import UserSchema
 
 DELETION_POLICIES = {
     "users": 'The row stays without name, credentials or details, shown as "Former athlete".',
-    "uploads": "Deleted from disk, except files that a remaining club record references.",
+    "uploads": (
+        "Deleted from disk, except files that a remaining club record references. "
+        "Files that others uploaded for the person are removed by the periodic purge."
+    ),
 }
 
 

@@ -28,12 +28,13 @@ const useInitialPermissionRequest = () => {
 
 const useIncomingMessages = () => {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  // Outside a navigator, `useNavigation` returns the container.
+  const navigationContainer = useNavigation();
   const { buildHref } = useLinkBuilder();
   const { crashReporter, localNotifications, permissions, pushService } = useServices();
 
   const isLinkOnScreen = link => {
-    const { name, params } = navigation.getState().routes.at(-1);
+    const { name, params } = navigationContainer.getCurrentRoute();
     return AppState.currentState === 'active' && buildHref(name, params) === `/${link}`;
   };
 

@@ -1,1 +1,7 @@
-export default {};
+import DeleteAccountScreen from './screens/DeleteAccountScreen';
+
+export default {
+  account: {
+    DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
+  },
+};

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Column, ListGroup, Row, TextButton } from '../../../components';
 import FileSourceSheet from '../../uploads/components/FileSourceSheet';
 import UploadProgressRow from '../../uploads/components/UploadProgressRow';
-import useUpload from '../../uploads/useUpload';
+import useFieldUpload from '../../uploads/useFieldUpload';
 
 /** A form field whose value is `{url}` for the current photo, a new upload, or null. */
 const PhotoField = ({ form, name, personName }) => {
   const { t } = useTranslation('profile');
   const { field } = useController({ control: form.control, name });
   const [isChoosing, setIsChoosing] = useState(false);
-  const transfer = useUpload(field.onChange);
+  const transfer = useFieldUpload(form, name, field.onChange);
   const actionLabel = field.value ? t('photo.change') : t('uploads:addPhoto');
 
   return (

@@ -9,6 +9,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
+import ExportDataRow from '../../privacy/components/ExportDataRow';
 import { selectFailedItems, selectPendingItems } from '../../sync/syncQueueSlice';
 import AccountRows from '../components/AccountRows';
 import LanguageRow from '../components/LanguageRow';
@@ -52,6 +53,13 @@ const SettingsScreen = ({ navigation }) => {
               onPress={() => navigation.navigate('BlockedPeople')}
             />
           )}
+          <ExportDataRow />
+          <ListRow
+            icon="delete"
+            tone="danger"
+            title={t('privacy:deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListGroup>
         <SignOutButton />
       </ScrollContent>

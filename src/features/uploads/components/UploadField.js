@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field, IconButton, ListGroup, ListRow } from '../../../components';
-import useUpload from '../useUpload';
+import useFieldUpload from '../useFieldUpload';
 import FileSourceSheet from './FileSourceSheet';
 import UploadProgressRow from './UploadProgressRow';
 import UploadRow from './UploadRow';
@@ -14,7 +14,9 @@ const UploadField = ({ form, name, label, hint, kinds = ['image', 'pdf'], maxCou
   const { t } = useTranslation('uploads');
   const { field, fieldState } = useController({ control: form.control, name });
   const [isChoosing, setIsChoosing] = useState(false);
-  const transfer = useUpload(upload => field.onChange([...form.getValues(name), upload]));
+  const transfer = useFieldUpload(form, name, upload =>
+    field.onChange([...form.getValues(name), upload]),
+  );
 
   const removeUpload = upload => field.onChange(field.value.filter(({ id }) => id !== upload.id));
 

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useArchiveClubMutation } from '../../../api';
+import { Button, Card, Column, Text, TextButton, useAction } from '../../../components';
+import { switchClub } from '../../clubs/clubsSlice';
+
+/** The two ways to release a club whose only organizer wants to leave. */
+const SoleOrganizerCard = ({ club }) => {
+  const { t } = useTranslation('privacy');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [archiveClub] = useArchiveClubMutation();
+  const [confirmArchive, isArchiving] = useAction(() => archiveClub({ clubId: club.id }).unwrap(), {
+    confirmation: {
+      title: t('organizer.archiveTitle', { club: club.name }),
+      message: t('organizer.archiveMessage'),
+      confirmLabel: t('organizer.archive'),
+      isDestructive: true,
+    },
+  });
+
+  const openMemberList = () => {
+    dispatch(switchClub(club.id));
+    navigation.navigate('MemberList');
+  };
+
+  return (
+    <Card isHighlighted>
+      <Column gap="xs">
+        <Text variant="heading">{club.name}</Text>
+        <Text variant="bodySmall" color="textMuted">
+          {t('organizer.message')}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <Button label={t('organizer.handOver')} onPress={openMemberList} />
+        <TextButton
+          label={t('organizer.archive')}
+          color="danger"
+          disabled={isArchiving}
+          onPress={confirmArchive}
+        />
+      </Column>
+    </Card>
+  );
+};
+
+export default SoleOrganizerCard;
