@@ -1,3 +1,0 @@
-from tenring.core.blueprint import ApiBlueprint
-
-blueprints: list[ApiBlueprint] = []

@@ -1,0 +1,3 @@
+from tenring.messaging.routes import blocks, messages, threads
+
+blueprints = [blocks.blueprint, messages.blueprint, threads.blueprint]
