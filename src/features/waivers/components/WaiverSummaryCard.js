@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Column, IconTile, Text } from '../../../components';
+import HeroCard from '../../documents/components/HeroCard';
+
+const WaiverSummaryCard = ({ pendingCount }) => {
+  const { t } = useTranslation('waivers');
+  const isComplete = pendingCount === 0;
+  return (
+    <HeroCard>
+      <IconTile
+        icon={isComplete ? 'check-decagram' : 'draw'}
+        tone={isComplete ? 'success' : 'accent'}
+      />
+      <Column gap="xs">
+        <Text variant="title">
+          {isComplete ? t('list.completeTitle') : t('list.pendingTitle', { count: pendingCount })}
+        </Text>
+        <Text variant="bodySmall" color="textMuted">
+          {isComplete ? t('list.completeMessage') : t('list.pendingMessage')}
+        </Text>
+      </Column>
+    </HeroCard>
+  );
+};
+
+export default WaiverSummaryCard;
