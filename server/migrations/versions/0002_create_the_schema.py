@@ -1142,6 +1142,19 @@ def upgrade() -> None:
         op.f("ix_tournament_officers_user_id"), "tournament_officers", ["user_id"], unique=False
     )
     op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id")
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "waiver_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -1709,6 +1722,69 @@ def upgrade() -> None:
         op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "direct",
+                "group",
+                "club",
+                "tournament",
+                name="threadkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("tournament_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'direct') = (first_user_id IS NOT NULL AND second_user_id IS NOT NULL) AND (kind = 'group') = (group_id IS NOT NULL) AND (kind = 'tournament') = (tournament_id IS NOT NULL)",
+            name=op.f("ck_threads_subject_matches_kind"),
+        ),
+        sa.CheckConstraint(
+            "first_user_id < second_user_id", name=op.f("ck_threads_parties_ordered")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_threads_club_id")),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_threads_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_threads_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_threads_second_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_threads_tournament_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint(
+            "club_id",
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_threads_club_id_first_user_id_second_user_id"),
+        ),
+        sa.UniqueConstraint("group_id", name=op.f("uq_threads_group_id")),
+        sa.UniqueConstraint("tournament_id", name=op.f("uq_threads_tournament_id")),
+    )
+    op.create_index(
+        "uq_threads_club",
+        "threads",
+        ["club_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'club'"),
+    )
+    op.create_table(
         "waiver_signatures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("template_id", sa.Uuid(), nullable=False),
@@ -1814,6 +1890,51 @@ def upgrade() -> None:
         postgresql_where=sa.text("owner_id IS NOT NULL"),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "invite", "practice", name="messagekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=True),
+        sa.Column("practice_session_id", sa.Uuid(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["practice_session_id"],
+            ["practice_sessions.id"],
+            name=op.f("fk_messages_practice_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_messages_tournament_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_practice_session_id"), "messages", ["practice_session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_created_at"),
+        "messages",
+        ["sender_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_tournament_id"), "messages", ["tournament_id"], unique=False)
+    op.create_table(
         "order_lines",
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -1911,9 +2032,131 @@ def upgrade() -> None:
         ["product_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "thread_states",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_states_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_states_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_states")),
+    )
+    op.create_index(op.f("ix_thread_states_user_id"), "thread_states", ["user_id"], unique=False)
+    op.create_table(
+        "content_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "inappropriate",
+                "spam",
+                "prohibited_item",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.Column(
+            "resolution",
+            sa.Enum("dismissed", "removed", name="reportresolution", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("resolver_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_content_reports_author_id")
+        ),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_content_reports_club_id")),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_content_reports_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_content_reports_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_content_reports_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolver_id"], ["users.id"], name=op.f("fk_content_reports_resolver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_reports")),
+    )
+    op.create_index(
+        op.f("ix_content_reports_author_id"), "content_reports", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_reports_club_id_resolution_created_at"),
+        "content_reports",
+        ["club_id", "resolution", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_content_reports_message_id"), "content_reports", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_reports_product_id"), "content_reports", ["product_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_content_reports_reporter_id"), "content_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "invite_responses",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum("accepted", "declined", name="inviteanswer", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_invite_responses_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invite_responses_user_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_invite_responses")),
+    )
+    op.create_index(
+        op.f("ix_invite_responses_user_id"), "invite_responses", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_invite_responses_user_id"), table_name="invite_responses")
+    op.drop_table("invite_responses")
+    op.drop_index(op.f("ix_content_reports_reporter_id"), table_name="content_reports")
+    op.drop_index(op.f("ix_content_reports_product_id"), table_name="content_reports")
+    op.drop_index(op.f("ix_content_reports_message_id"), table_name="content_reports")
+    op.drop_index(
+        op.f("ix_content_reports_club_id_resolution_created_at"), table_name="content_reports"
+    )
+    op.drop_index(op.f("ix_content_reports_author_id"), table_name="content_reports")
+    op.drop_table("content_reports")
+    op.drop_index(op.f("ix_thread_states_user_id"), table_name="thread_states")
+    op.drop_table("thread_states")
     op.drop_index(
         op.f("ix_stock_adjustments_product_id_created_at_id"), table_name="stock_adjustments"
     )
@@ -1922,6 +2165,10 @@ def downgrade() -> None:
     op.drop_table("relay_assignments")
     op.drop_index(op.f("ix_order_lines_product_id"), table_name="order_lines")
     op.drop_table("order_lines")
+    op.drop_index(op.f("ix_messages_tournament_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_id_created_at"), table_name="messages")
+    op.drop_index(op.f("ix_messages_practice_session_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(
         op.f("ix_lane_reservations_owner_id"),
         table_name="lane_reservations",
@@ -1936,6 +2183,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waiver_signatures_signer_id"), table_name="waiver_signatures")
     op.drop_index(op.f("ix_waiver_signatures_file_id"), table_name="waiver_signatures")
     op.drop_table("waiver_signatures")
+    op.drop_index(
+        "uq_threads_club", table_name="threads", postgresql_where=sa.text("kind = 'club'")
+    )
+    op.drop_table("threads")
     op.drop_index(op.f("ix_socket_connections_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(
@@ -2001,6 +2252,8 @@ def downgrade() -> None:
     op.drop_table("attendance_records")
     op.drop_index(op.f("ix_waiver_versions_file_id"), table_name="waiver_versions")
     op.drop_table("waiver_versions")
+    op.drop_index(op.f("ix_user_blocks_blocked_id"), table_name="user_blocks")
+    op.drop_table("user_blocks")
     op.drop_index(op.f("ix_tournament_officers_user_id"), table_name="tournament_officers")
     op.drop_table("tournament_officers")
     op.drop_index(op.f("ix_tournament_guests_user_id"), table_name="tournament_guests")
