@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ChipBar, Gutter, StatStrip } from '../../../components';
+import { ThemeProvider } from '../../../theme';
+import { formatNumber, formatPercent } from '../../../utils/numbers';
+import { filterByDistance } from '../../bookings/distances';
+import LaneGrid from '../../bookings/grid/LaneGrid';
+import { buildRows } from '../../bookings/grid/layout';
+import { useCurrentClub } from '../../clubs/hooks';
+import BlockActionSheet from './BlockActionSheet';
+import DayBookingSheet from './DayBookingSheet';
+import DayLane from './DayLane';
+
+/** @param {{day: import('../../../api/generated/types').RangeDay}} props */
+const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
+  const { t } = useTranslation('range');
+  const navigation = useNavigation();
+  const { timezone } = useCurrentClub();
+  const [selection, setSelection] = useState(null);
+  const rows = useMemo(() => buildRows(day.slots, timezone), [day.slots, timezone]);
+  const filter = filterByDistance(day.lanes, distance);
+
+  const openEntry = useCallback(
+    (lane, entry) =>
+      ['relay', 'match'].includes(entry.kind)
+        ? navigation.navigate('TournamentDetail', { tournamentId: entry.ownerId })
+        : setSelection({ lane, entry }),
+    [navigation],
+  );
+  const closeSheet = () => setSelection(null);
+
+  const header = (
+    <Gutter>
+      <ThemeProvider mode="dark">
+        <Card>
+          <StatStrip
+            stats={[
+              { label: t('day.occupancy'), value: formatPercent(day.occupancy), color: 'accentText' },
+              { label: t('day.bookings'), value: formatNumber(day.bookingCount) },
+              { label: t('day.noShows'), value: formatNumber(day.noShowCount) },
+            ]}
+          />
+        </Card>
+      </ThemeProvider>
+      {filter.options.length > 1 && (
+        <ChipBar isInset options={filter.options} value={filter.distance} onChange={onDistanceChange} />
+      )}
+    </Gutter>
+  );
+
+  return (
+    <>
+      <LaneGrid
+        key={filter.distance}
+        lanes={filter.lanes}
+        rows={rows}
+        header={header}
+        renderLane={lane => (
+          <DayLane lane={lane} rows={rows} onOpenEntry={openEntry} onOpenSlot={onOpenSlot} />
+        )}
+      />
+      {selection?.entry.kind === 'booking' && <DayBookingSheet {...selection} onClose={closeSheet} />}
+      {selection?.entry.kind === 'block' && (
+        <BlockActionSheet
+          blockId={selection.entry.ownerId}
+          title={selection.entry.title}
+          date={date}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+};
+
+export default DayGrid;
