@@ -1,10 +1,34 @@
 const { createClub } = require('../support/accounts');
+const { pressButton } = require('../support/phone');
+const { getBookingDate } = require('../support/range');
 const { captureScreen } = require('../support/screenshots');
+
+const createOrganizer = async () => (await createClub()).organizer;
 
 captureScreen('Range', { login: 'organizer', link: '/range', hasStates: true });
 captureScreen('Range', {
-  name: 'Range-empty',
-  login: async () => (await createClub()).organizer,
-  link: '/range',
+  name: 'Range-booking',
+  login: 'organizer',
+  link: ({ club }) => `/range?date=${getBookingDate(club)}`,
+  prepare: page => pressButton(page, 'Lane 1, 17:00'),
 });
+captureScreen('Range', { name: 'Range-lanes', login: 'organizer', link: '/range?tab=lanes' });
+captureScreen('Range', { name: 'Range-hours', login: 'organizer', link: '/range?tab=hours' });
+captureScreen('Range', { name: 'Range-empty', login: createOrganizer, link: '/range?tab=lanes' });
 captureScreen('LaneForm', { login: 'organizer', link: '/range/lane-form' });
+captureScreen('OpeningHoursForm', { login: 'organizer', link: '/range/opening-hours' });
+captureScreen('BookingPolicyForm', { login: 'organizer', link: '/range/policy' });
+captureScreen('LaneBlockList', { login: 'organizer', link: '/range/blocks' });
+captureScreen('LaneBlockForm', { login: 'organizer', link: '/range/block-form' });
+captureScreen('LaneBlockForm', {
+  name: 'LaneBlockForm-consent',
+  login: 'organizer',
+  link: ({ club }) => `/range/block-form?date=${getBookingDate(club)}`,
+  prepare: async (page, t) => {
+    await page.getByLabel(t('range:blocks.reason')).fill('Maintenance');
+    await page.getByRole('checkbox', { name: 'Lane 1', exact: true }).click();
+    await page.getByRole('checkbox', { name: 'Lane 3', exact: true }).click();
+    await pressButton(page, t('range:blocks.add'));
+    await page.getByText(t('bookings:consent.message')).waitFor();
+  },
+});

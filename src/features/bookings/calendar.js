@@ -1,5 +1,5 @@
-import moment from 'moment';
-import { addToDate, listDates } from '../../utils/dates';
+import moment from 'moment-timezone';
+import { addToDate, DATE_FORMAT, listDates } from '../../utils/dates';
 
 const STRIP_DAY_COUNT = 31;
 const DAYS_PER_WEEK = 7;
@@ -15,7 +15,7 @@ export const listStripDates = (date, firstDate, lastDate) => {
 
 /** Route parameters can come from a link, so they may hold any text. */
 export const parseDateParam = text =>
-  moment.utc(text, 'YYYY-MM-DD', true).isValid() ? text : undefined;
+  moment.utc(text, DATE_FORMAT, true).isValid() ? text : undefined;
 
 /** The first bookable date after `date` on which the range opens, if there is one. */
 export const findNextOpenDate = (date, { openWeekdays, lastBookableDate }) =>

@@ -37,5 +37,7 @@ export const resolveSelection = (selection, lanes, rows) => {
   const isBookable =
     selectedRows[0]?.startMs === selection.startMs &&
     listFreeRows(selectedRows, lane.reservations).length === selectedRows.length;
-  return isBookable ? { ...selection, lane, priceCents: lane.feeCents * selectedRows.length } : null;
+  return isBookable
+    ? { ...selection, lane, priceCents: lane.feeCents * selectedRows.length }
+    : null;
 };

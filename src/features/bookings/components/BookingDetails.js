@@ -31,7 +31,9 @@ const BookingDetails = ({ booking }) => {
         <Banner
           tone="warning"
           icon="timer-sand"
-          message={t('detail.heldUntil', { time: formatTime(booking.holdExpiresAt, club.timezone) })}
+          message={t('detail.heldUntil', {
+            time: formatTime(booking.holdExpiresAt, club.timezone),
+          })}
         />
       )}
       {booking.cancellationReason && (

@@ -60,7 +60,11 @@ const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => 
             horizontal
             data={lanes}
             renderItem={({ item }) => <View style={columnSize}>{renderLane(item)}</View>}
-            getItemLayout={(_, index) => ({ index, length: columnWidth, offset: columnWidth * index })}
+            getItemLayout={(_, index) => ({
+              index,
+              length: columnWidth,
+              offset: columnWidth * index,
+            })}
             initialScrollIndex={initialLaneIndex}
             initialNumToRender={5}
             maxToRenderPerBatch={3}

@@ -7,7 +7,10 @@ export const MIN_COLUMN_WIDTH = 78;
 // Separates two opening periods of one day.
 const CLOSED_GAP = 22;
 
-export const toPeriod = ({ start, end }) => ({ startMs: Date.parse(start), endMs: Date.parse(end) });
+export const toPeriod = ({ start, end }) => ({
+  startMs: Date.parse(start),
+  endMs: Date.parse(end),
+});
 
 export const isOverlapping = (first, second) =>
   first.startMs < second.endMs && second.startMs < first.endMs;

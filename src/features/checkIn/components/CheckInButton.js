@@ -5,7 +5,10 @@ import useCheckIn from '../useCheckIn';
 /** @param {{clearance: import('../../../api/generated/types').Clearance}} props */
 const CheckInButton = ({ clearance, tournamentId }) => {
   const { t } = useTranslation('checkIn');
-  const { canCheckIn, submitCheckIn, isSubmitting, revertCheckIn } = useCheckIn(clearance, tournamentId);
+  const { canCheckIn, submitCheckIn, isSubmitting, revertCheckIn } = useCheckIn(
+    clearance,
+    tournamentId,
+  );
 
   if (clearance.checkedInAt) {
     return <Button variant="secondary" label={t('undo.action')} onPress={() => revertCheckIn()} />;

@@ -42,7 +42,11 @@ const DeskList = ({ tournamentId }) => {
         label={t('desk.addWalkIn')}
         onPress={() => setIsPickingWalkIn(true)}
       />
-      <IconButton icon="history" label={t('log.title')} onPress={() => navigation.navigate('RangeLog')} />
+      <IconButton
+        icon="history"
+        label={t('log.title')}
+        onPress={() => navigation.navigate('RangeLog')}
+      />
     </>
   );
 

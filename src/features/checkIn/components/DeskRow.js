@@ -13,7 +13,10 @@ import MissingItems from './MissingItems';
 const DeskRow = ({ clearance, tournamentId }) => {
   const { t } = useTranslation('checkIn');
   const { timezone } = useCurrentClub();
-  const { canCheckIn, submitCheckIn, isSubmitting, revertCheckIn } = useCheckIn(clearance, tournamentId);
+  const { canCheckIn, submitCheckIn, isSubmitting, revertCheckIn } = useCheckIn(
+    clearance,
+    tournamentId,
+  );
   const name = getPersonName(clearance.person);
   const activityLines = listActivities(clearance, timezone).map(({ title, detail }) =>
     joinDetails(title, detail),

@@ -15,11 +15,17 @@ const DeskSummary = ({ athleteCount, checkedInCount }) => {
               value: formatNumber(checkedInCount),
               color: 'accentText',
             },
-            { label: t('desk.arrivals.expected'), value: formatNumber(athleteCount - checkedInCount) },
+            {
+              label: t('desk.arrivals.expected'),
+              value: formatNumber(athleteCount - checkedInCount),
+            },
             { label: t('desk.total'), value: formatNumber(athleteCount) },
           ]}
         />
-        <ProgressBar fraction={checkedInCount / athleteCount} label={t('desk.arrivals.checked_in')} />
+        <ProgressBar
+          fraction={checkedInCount / athleteCount}
+          label={t('desk.arrivals.checked_in')}
+        />
       </Card>
     </ThemeProvider>
   );

@@ -42,7 +42,10 @@ const MissingItems = ({ clearance }) => {
     key: id,
     tone: 'warning',
     icon: 'cash-clock',
-    message: joinDetails(t('payments:amountDue', { amount: formatMoney(amountCents, club) }), title),
+    message: joinDetails(
+      t('payments:amountDue', { amount: formatMoney(amountCents, club) }),
+      title,
+    ),
     remedy: { label: t('desk.collect'), screen: 'PaymentDetail', params: { paymentId: id } },
   }));
 

@@ -36,7 +36,11 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
         <Card>
           <StatStrip
             stats={[
-              { label: t('day.occupancy'), value: formatPercent(day.occupancy), color: 'accentText' },
+              {
+                label: t('day.occupancy'),
+                value: formatPercent(day.occupancy),
+                color: 'accentText',
+              },
               { label: t('day.bookings'), value: formatNumber(day.bookingCount) },
               { label: t('day.noShows'), value: formatNumber(day.noShowCount) },
             ]}
@@ -44,7 +48,12 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
         </Card>
       </ThemeProvider>
       {filter.options.length > 1 && (
-        <ChipBar isInset options={filter.options} value={filter.distance} onChange={onDistanceChange} />
+        <ChipBar
+          isInset
+          options={filter.options}
+          value={filter.distance}
+          onChange={onDistanceChange}
+        />
       )}
     </Gutter>
   );
@@ -60,7 +69,9 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
           <DayLane lane={lane} rows={rows} onOpenEntry={openEntry} onOpenSlot={onOpenSlot} />
         )}
       />
-      {selection?.entry.kind === 'booking' && <DayBookingSheet {...selection} onClose={closeSheet} />}
+      {selection?.entry.kind === 'booking' && (
+        <DayBookingSheet {...selection} onClose={closeSheet} />
+      )}
       {selection?.entry.kind === 'block' && (
         <BlockActionSheet
           blockId={selection.entry.ownerId}

@@ -73,7 +73,12 @@ const LaneBlockForm = ({ lanes, initialDate }) => {
   ];
 
   return (
-    <FormScreen form={form} title={t('blocks.add')} subtitle={club.name} submitLabel={t('blocks.add')}>
+    <FormScreen
+      form={form}
+      title={t('blocks.add')}
+      subtitle={club.name}
+      submitLabel={t('blocks.add')}
+    >
       <TextField
         control={control}
         name="title"
@@ -87,7 +92,12 @@ const LaneBlockForm = ({ lanes, initialDate }) => {
         label={t('blocks.firstDate')}
         minDate={getToday(club.timezone)}
       />
-      <ChipField control={control} name="isWeekly" label={t('blocks.repeat')} options={repeatOptions} />
+      <ChipField
+        control={control}
+        name="isWeekly"
+        label={t('blocks.repeat')}
+        options={repeatOptions}
+      />
       <DateField
         control={control}
         name="lastDate"

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetOpeningHoursQuery } from '../../../api';
-import { Card, EmptyState, ListGroup, ListRow, QueryView, SectionHeader } from '../../../components';
+import {
+  Card,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  QueryView,
+  SectionHeader,
+} from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import { WEEKDAYS } from '../clockTimes';
 import OpeningDayRow from './OpeningDayRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useListLanesQuery } from '../../../api';
-import { FormLoader } from '../../../components';
+import QueryScreen from '../../../components/query/QueryScreen';
 import { getToday } from '../../../utils/dates';
 import { parseDateParam } from '../../bookings/calendar';
 import { useCurrentClub } from '../../clubs/hooks';
@@ -13,9 +13,9 @@ const LaneBlockFormScreen = ({ route }) => {
   const today = getToday(club.timezone);
   const date = parseDateParam(route.params?.date) ?? today;
   return (
-    <FormLoader query={lanesQuery} title={t('blocks.add')}>
+    <QueryScreen query={lanesQuery} title={t('blocks.add')}>
       {lanes => <LaneBlockForm lanes={lanes} initialDate={date > today ? date : today} />}
-    </FormLoader>
+    </QueryScreen>
   );
 };
 

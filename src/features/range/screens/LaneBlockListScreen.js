@@ -17,12 +17,18 @@ const LaneBlockListScreen = ({ navigation }) => {
       title={t('blocks.title')}
       subtitle={club.name}
       footer={
-        <Button icon="plus" label={t('blocks.add')} onPress={() => navigation.navigate('LaneBlockForm')} />
+        <Button
+          icon="plus"
+          label={t('blocks.add')}
+          onPress={() => navigation.navigate('LaneBlockForm')}
+        />
       }
     >
       <QueryList
         query={blocksQuery}
-        renderItem={({ item }) => <LaneBlockRow block={item} onPress={() => setSelectedBlock(item)} />}
+        renderItem={({ item }) => (
+          <LaneBlockRow block={item} onPress={() => setSelectedBlock(item)} />
+        )}
         emptyState={
           <EmptyState
             icon="calendar-lock"

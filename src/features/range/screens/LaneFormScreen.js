@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListLanesQuery } from '../../../api';
-import { FormLoader } from '../../../components';
+import QueryScreen from '../../../components/query/QueryScreen';
 import { useCurrentClub } from '../../clubs/hooks';
 import LaneForm from '../components/LaneForm';
 import { suggestLaneName } from '../laneNames';
@@ -28,9 +28,9 @@ const LaneFormScreen = ({ navigation, route }) => {
       : { ...NEW_LANE, name: suggestLaneName(lanes) ?? t('lanes.firstName') };
 
   return (
-    <FormLoader query={lanesQuery} title={title}>
+    <QueryScreen query={lanesQuery} title={title}>
       {lanes => !isDeleted && <LaneForm title={title} lane={getLane(lanes)} />}
-    </FormLoader>
+    </QueryScreen>
   );
 };
 

@@ -21,7 +21,11 @@ const RangeScreen = ({ navigation, route }) => {
   const actionByTab = {
     day: <DatePickerButton value={date} onChange={setDate} />,
     lanes: (
-      <IconButton icon="plus" label={t('lanes.add')} onPress={() => navigation.navigate('LaneForm')} />
+      <IconButton
+        icon="plus"
+        label={t('lanes.add')}
+        onPress={() => navigation.navigate('LaneForm')}
+      />
     ),
     hours: (
       <IconButton
