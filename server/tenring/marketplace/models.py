@@ -105,6 +105,10 @@ class Order(Entity):
         return not self.paid_at and self.reserved_until <= (self.cancelled_at or datetime.now(UTC))
 
     @property
+    def is_refund_due(self) -> bool:
+        return self.payment is not None and self.payment.is_refund_due
+
+    @property
     def effective_status(self) -> OrderStatus:
         """The status that does not depend on the expiry task having run."""
         return OrderStatus.CANCELLED if self.is_expired else self.status

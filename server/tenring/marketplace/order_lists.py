@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, func, or_, select, true
 from sqlalchemy.orm import selectinload
 
 from tenring.clubs.guardians import list_dependent_ids
@@ -9,6 +9,7 @@ from tenring.clubs.models import Membership
 from tenring.core.pagination import Page, fetch_page
 from tenring.extensions import db
 from tenring.marketplace.models import IS_RESERVING_STOCK, Order, OrderLine, OrderStatus, Product
+from tenring.payments.models import Payment
 
 
 class OrderFilter(StrEnum):
@@ -18,9 +19,14 @@ class OrderFilter(StrEnum):
     ALL = "all"
 
 
+NEEDS_ACTION = or_(
+    IS_RESERVING_STOCK,
+    Order.status == OrderStatus.PAID,
+    (Order.status == OrderStatus.CANCELLED)
+    & Order.payment_id.in_(select(Payment.id).where(Payment.is_refund_due)),
+)
 CONDITION_BY_FILTER: dict[OrderFilter, ColumnElement[bool]] = {
-    OrderFilter.OPEN: IS_RESERVING_STOCK
-    | Order.status.in_([OrderStatus.PAID, OrderStatus.SHIPPED]),
+    OrderFilter.OPEN: NEEDS_ACTION | (Order.status == OrderStatus.SHIPPED),
     OrderFilter.DELIVERED: Order.status == OrderStatus.DELIVERED,
     OrderFilter.CANCELLED: Order.status == OrderStatus.CANCELLED,
     OrderFilter.ALL: true(),
@@ -42,10 +48,9 @@ def list_seller_orders(
 
 
 def count_orders_needing_action(club_id: UUID, seller_id: UUID) -> int:
-    """Count the orders with a payment to record or goods to prepare."""
+    """Count the orders with a payment to record, goods to prepare or a refund to repay."""
     statement = select(func.count()).where(
-        _build_seller_condition(club_id, seller_id),
-        IS_RESERVING_STOCK | (Order.status == OrderStatus.PAID),
+        _build_seller_condition(club_id, seller_id), NEEDS_ACTION
     )
     return db.session.scalars(statement).one()
 
@@ -62,6 +67,7 @@ def _fetch_order_page(condition: ColumnElement[bool], cursor: str | None, limit:
         select(Order)
         .options(
             selectinload(Order.buyer),
+            selectinload(Order.payment),
             selectinload(Order.lines)
             .joinedload(OrderLine.product)
             .load_only(Product.cover_image_id),

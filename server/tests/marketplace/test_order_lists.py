@@ -65,3 +65,13 @@ def test_order_list_statement_count_is_constant(client):
         create_paid_order(product)
 
     assert client.count_statements(path, order.seller) == expected_count
+
+
+def test_cancelled_order_stays_open_while_its_refund_is_due(client):
+    order = create_due_order(ProductFactory())
+    client.post(f"/payments/{order.payment_id}/capture", user=order.seller)
+    client.post(f"/orders/{order.id}/cancel", user=order.buyer)
+
+    response = client.get(f"/clubs/{order.club_id}/seller/orders?state=open", user=order.seller)
+
+    assert [item["isRefundDue"] for item in response.json["items"]] == [True]

@@ -1,1 +1,7 @@
-export default {};
+import CheckoutScreen from './screens/CheckoutScreen';
+
+export default {
+  club: {
+    Checkout: { screen: CheckoutScreen, linking: 'checkout/:purpose/:referenceId' },
+  },
+};

@@ -5,7 +5,7 @@ from tenring.core.schemas import BaseSchema, BoundedInteger, Instant, Text
 from tenring.marketplace.models import DeliveryMethod, OrderStatus
 from tenring.marketplace.order_lists import OrderFilter
 from tenring.marketplace.schemas.products import MAX_CART_PRODUCT_COUNT, MAX_NOTE_LENGTH
-from tenring.payments.schemas import PaymentSummarySchema
+from tenring.payments.schemas import PaymentDetailSchema
 from tenring.uploads.schemas import UploadUrl
 from tenring.users.schemas import PersonSchema
 
@@ -55,6 +55,7 @@ class OrderSchema(BaseSchema):
     created_at = Instant(required=True)
     status = fields.Enum(OrderStatus, by_value=True, attribute="effective_status", required=True)
     is_expired = fields.Boolean(required=True)
+    is_refund_due = fields.Boolean(required=True)
     total_cents = fields.Integer(required=True)
     delivery_method = fields.Enum(DeliveryMethod, by_value=True, required=True)
     buyer = fields.Nested(PersonSchema, required=True)
@@ -75,4 +76,4 @@ class OrderDetailSchema(OrderSchema):
     shipped_at = Instant(required=True, allow_none=True)
     delivered_at = Instant(required=True, allow_none=True)
     cancelled_at = Instant(required=True, allow_none=True)
-    payment = fields.Nested(PaymentSummarySchema, required=True, allow_none=True)
+    payment = fields.Nested(PaymentDetailSchema, required=True, allow_none=True)

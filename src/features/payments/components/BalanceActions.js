@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Sheet, Text } from '../../../components';
+import { useHasRole } from '../../clubs/hooks';
+import BalanceEntrySheet from './BalanceEntrySheet';
+import PaymentInstructions from './PaymentInstructions';
+
+/** @param {{ account: import('../../../api/generated/types').BalanceAccount }} props */
+const BalanceActions = ({ account }) => {
+  const { t } = useTranslation('payments');
+  const isOrganizer = useHasRole('organizer');
+  const [entryKind, setEntryKind] = useState(null);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const closeHelp = () => setIsHelpOpen(false);
+
+  if (isOrganizer) {
+    return (
+      <>
+        <Row>
+          <Button
+            icon="plus"
+            label={t('entryForm.top_up.action')}
+            disabled={!account.canTopUp}
+            onPress={() => setEntryKind('top_up')}
+            style={styles.button}
+          />
+          <Button
+            variant="secondary"
+            icon="minus"
+            label={t('entryForm.payout.action')}
+            disabled={account.balanceCents === 0}
+            onPress={() => setEntryKind('payout')}
+            style={styles.button}
+          />
+        </Row>
+        {entryKind && (
+          <BalanceEntrySheet
+            account={account}
+            kind={entryKind}
+            onClose={() => setEntryKind(null)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('balance.howToTopUp')}
+        onPress={() => setIsHelpOpen(true)}
+      />
+      {isHelpOpen && (
+        <Sheet title={t('balance.howToTopUp')} onClose={closeHelp}>
+          <Text color="textMuted">{t('balance.topUpHint')}</Text>
+          {/* On iOS this sheet would cover the share sheet. */}
+          <PaymentInstructions
+            settings={account.settings}
+            reference={t('balance.topUpReference', { name: account.person.name })}
+            onShare={closeHelp}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default BalanceActions;
