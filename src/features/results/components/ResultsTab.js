@@ -9,7 +9,7 @@ import DivisionBar from './DivisionBar';
 import ResultsHeader from './ResultsHeader';
 import StandingRow from './StandingRow';
 
-/** @param {{tournament: import('../../../api/generated/types').TournamentDetail}} props */
+/** @param {{tournament: import('../../../api/generated/types').Tournament}} props */
 const ResultsTab = ({ tournament }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import StandingRow from './StandingRow';
 // The viewer's athletes are repeated above the list when they are further down than this.
 const FIRST_SCREEN_ROW_COUNT = 6;
 
-/** @param {{tournament: import('../../../api/generated/types').TournamentDetail}} props */
+/** @param {{tournament: import('../../../api/generated/types').Tournament}} props */
 const StandingsTab = ({ tournament }) => {
   const { t } = useTranslation('results');
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Keypad, Screen } from '../../../components';
+import useKeepAwake from '../../../services/useKeepAwake';
 import { spacing } from '../../../theme';
 import SyncBanner from '../../sync/components/SyncBanner';
-import useKeepAwake from '../useKeepAwake';
 
 /** A screen over the keypad and a save button. Where `children` overflow, their end stays visible. */
 const KeypadScreen = ({ onKeyPress, saveButtonProps, children, ...headerProps }) => {
