@@ -14,7 +14,9 @@ const AttachmentBanner = ({ attachment: { tournamentId, practiceSessionId }, onR
     <Banner
       tone="accent"
       icon={tournamentId ? 'trophy' : 'bullseye-arrow'}
-      message={tournamentId ? joinDetails(t('kinds.invite'), tournament?.name) : t('kinds.practice')}
+      message={
+        tournamentId ? joinDetails(t('kinds.invite'), tournament?.name) : t('kinds.practice')
+      }
       actionLabel={t('actions.remove')}
       onAction={onRemove}
     />

@@ -31,7 +31,10 @@ const Composer = ({ threadId, attachment, onAttachmentChange }) => {
 
   return (
     <>
-      <AttachmentBanner attachment={attachment} onRemove={() => onAttachmentChange(NO_ATTACHMENT)} />
+      <AttachmentBanner
+        attachment={attachment}
+        onRemove={() => onAttachmentChange(NO_ATTACHMENT)}
+      />
       <Row gap="sm" align="flex-end">
         {canInvite && (
           <IconButton

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, CARD_PADDING, Column, GoldSurface, Text, Touchable } from '../../../components';
+import {
+  Button,
+  Card,
+  CARD_PADDING,
+  Column,
+  GoldSurface,
+  Text,
+  Touchable,
+} from '../../../components';
 import { sizes } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -21,10 +29,13 @@ const InvitationCard = ({ messageId, invitation, onOpenMenu, style }) => {
   const hasInvitees = acceptedCount + declinedCount + unansweredCount > 0;
   const canListInvitees = useHasRole('coach', 'organizer') && hasInvitees;
 
-  const vacancies = vacancyCount > 0 ? t('invitation.vacancies', { count: vacancyCount }) : t('invitation.full');
+  const vacancies =
+    vacancyCount > 0 ? t('invitation.vacancies', { count: vacancyCount }) : t('invitation.full');
   const details = joinDetails(
     formatDateRange(tournament.startDate, tournament.endDate),
-    tournament.feeCents > 0 ? formatMoney(tournament.feeCents, club, { isShort: true }) : t('freeOfCharge'),
+    tournament.feeCents > 0
+      ? formatMoney(tournament.feeCents, club, { isShort: true })
+      : t('freeOfCharge'),
     tournament.isRegistrationOpen ? vacancies : t('invitation.closed'),
   );
   const tally = joinDetails(
@@ -73,7 +84,11 @@ const InvitationCard = ({ messageId, invitation, onOpenMenu, style }) => {
         )}
       </Column>
       {isListOpen && (
-        <InviteeSheet messageId={messageId} title={tournament.name} onClose={() => setIsListOpen(false)} />
+        <InviteeSheet
+          messageId={messageId}
+          title={tournament.name}
+          onClose={() => setIsListOpen(false)}
+        />
       )}
     </Card>
   );

@@ -53,7 +53,9 @@ const InviteeAnswer = ({ messageId, tournament, invitee: { athlete, answer } }) 
       ) : (
         <Row justify="space-between" wrap>
           <AnswerBadge answer={answer} />
-          {canAnswer && <TextButton label={t('invitation.change')} onPress={() => setIsChanging(true)} />}
+          {canAnswer && (
+            <TextButton label={t('invitation.change')} onPress={() => setIsChanging(true)} />
+          )}
         </Row>
       )}
     </Column>
@@ -61,7 +63,12 @@ const InviteeAnswer = ({ messageId, tournament, invitee: { athlete, answer } }) 
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%', minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  button: {
+    flexGrow: 1,
+    minWidth: '45%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
 });
 
 export default InviteeAnswer;

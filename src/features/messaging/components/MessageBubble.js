@@ -23,7 +23,13 @@ const MessageBubble = ({ message, isOwn, onOpenMenu }) => {
 
   const renderPart = ({ text, isLink }, index) =>
     isLink ? (
-      <Text key={index} role="link" color={color} onPress={() => openLink(text)} style={styles.link}>
+      <Text
+        key={index}
+        role="link"
+        color={color}
+        onPress={() => openLink(text)}
+        style={styles.link}
+      >
         {text}
       </Text>
     ) : (
@@ -31,7 +37,11 @@ const MessageBubble = ({ message, isOwn, onOpenMenu }) => {
     );
 
   return (
-    <Touchable onPress={onOpenMenu} onLongPress={onOpenMenu} style={[styles.bubble, isOwn && styles.own]}>
+    <Touchable
+      onPress={onOpenMenu}
+      onLongPress={onOpenMenu}
+      style={[styles.bubble, isOwn && styles.own]}
+    >
       <Text color={color}>{splitLinks(getMessageSummary(message)).map(renderPart)}</Text>
     </Touchable>
   );

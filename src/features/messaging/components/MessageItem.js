@@ -22,7 +22,11 @@ const MessageItem = ({ message, date, isDayStart, isGroupStart, isGroupEnd, onOp
   const openMenu = () => onOpenMenu(message);
 
   return (
-    <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'} style={isGroupStart ? styles.groupStart : styles.item}>
+    <Column
+      gap="xs"
+      align={isOwn ? 'flex-end' : 'flex-start'}
+      style={isGroupStart ? styles.groupStart : styles.item}
+    >
       {isDayStart && (
         <Text role="heading" variant="label" color="textMuted" style={styles.day}>
           {formatDay(date, timezone)}

@@ -59,7 +59,9 @@ const MessageList = ({ threadId, query, emptyState }) => {
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         onScroll={event => setIsFollowing(event.nativeEvent.contentOffset.y < FOLLOW_DISTANCE)}
         maintainVisibleContentPosition={{ disabled: isFollowing }}
-        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.accentText} /> : null}
+        ListFooterComponent={
+          query.isFetchingNextPage ? <ActivityIndicator color={colors.accentText} /> : null
+        }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}

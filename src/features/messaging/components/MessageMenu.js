@@ -26,12 +26,13 @@ const MessageMenu = ({ message, onClose }) => {
 
   const actions = [
     body && { icon: 'share-variant', title: t('menu.share'), onPress: shareText },
-    isOwn && !outboxEntry && {
-      icon: 'trash-can-outline',
-      tone: 'danger',
-      title: t('menu.delete'),
-      onPress: confirmDeletion,
-    },
+    isOwn &&
+      !outboxEntry && {
+        icon: 'trash-can-outline',
+        tone: 'danger',
+        title: t('menu.delete'),
+        onPress: confirmDeletion,
+      },
     !isOwn && {
       icon: 'flag-outline',
       tone: 'warning',

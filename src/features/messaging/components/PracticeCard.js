@@ -16,7 +16,10 @@ const PracticeCard = ({ session, onOpenMenu, style }) => {
       <ListRow
         icon="bullseye-arrow"
         title={joinDetails(t('practice'), discipline && formatScore(session.total, discipline))}
-        subtitle={joinDetails(t(`disciplines.${session.discipline}`), formatDate(session.date, 'dayMonth'))}
+        subtitle={joinDetails(
+          t(`disciplines.${session.discipline}`),
+          formatDate(session.date, 'dayMonth'),
+        )}
         onPress={() => navigation.navigate('PracticeSummary', { sessionId: session.id })}
         onLongPress={onOpenMenu}
       />

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetThreadMutedMutation } from '../../../api';
-import { ActionSheet, Avatar, IconButton, ListRow, Sheet, useAction, VirtualList } from '../../../components';
+import {
+  ActionSheet,
+  Avatar,
+  IconButton,
+  ListRow,
+  Sheet,
+  useAction,
+  VirtualList,
+} from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import useBlockAction from '../../moderation/useBlockAction';
 import useUnblockAction from '../../moderation/useUnblockAction';
@@ -33,15 +41,28 @@ const ThreadMenu = ({ thread }) => {
     },
     isMuted
       ? { icon: 'bell-outline', title: t('menu.unmute'), onPress: toggleMute }
-      : { icon: 'bell-off-outline', title: t('menu.mute'), subtitle: t('menu.muteHint'), onPress: toggleMute },
+      : {
+          icon: 'bell-off-outline',
+          title: t('menu.mute'),
+          subtitle: t('menu.muteHint'),
+          onPress: toggleMute,
+        },
     counterpart && (isCounterpartBlocked ? unblockAction : blockAction),
   ];
 
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('actions.more')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('actions.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && (
-        <ActionSheet title={getThreadTitle(thread)} actions={actions.filter(Boolean)} onClose={closeSheet} />
+        <ActionSheet
+          title={getThreadTitle(thread)}
+          actions={actions.filter(Boolean)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'participants' && (
         <Sheet title={t('menu.participants')} onClose={closeSheet} isFullHeight>

@@ -59,7 +59,9 @@ const NewMessageScreen = ({ navigation, route }) => {
   const audiences = (audiencesQuery.currentData ?? []).filter(({ name }) =>
     name.toLowerCase().includes(search.toLowerCase()),
   );
-  const members = getListItems(membersQuery.currentData).filter(({ person }) => person.id !== user.id);
+  const members = getListItems(membersQuery.currentData).filter(
+    ({ person }) => person.id !== user.id,
+  );
   const header = audiences.length > 0 && (
     <>
       <AudienceList audiences={audiences} onSelect={showThread} />
@@ -88,7 +90,9 @@ const NewMessageScreen = ({ navigation, route }) => {
               onPress={() => showThread('direct', person.id)}
             />
           )}
-          emptyState={header ? null : <EmptyState icon="account-search" title={t('states.noMatches')} />}
+          emptyState={
+            header ? null : <EmptyState icon="account-search" title={t('states.noMatches')} />
+          }
         />
       )}
     </Screen>

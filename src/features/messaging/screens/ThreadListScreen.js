@@ -25,12 +25,20 @@ const ThreadListScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('BlockedPeople')}
         />
       }
-      footer={canWrite && hasThreads && <Button icon="square-edit-outline" label={t('new.title')} onPress={startMessage} />}
+      footer={
+        canWrite &&
+        hasThreads && (
+          <Button icon="square-edit-outline" label={t('new.title')} onPress={startMessage} />
+        )
+      }
     >
       <QueryList
         query={threadsQuery}
         renderItem={({ item }) => (
-          <ThreadRow thread={item} onPress={() => navigation.navigate('Thread', { threadId: item.id })} />
+          <ThreadRow
+            thread={item}
+            onPress={() => navigation.navigate('Thread', { threadId: item.id })}
+          />
         )}
         emptyState={
           <EmptyState

@@ -2,7 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useGetThreadQuery } from '../../../api';
-import { Banner, Column, EmptyState, Gutter, QueryView, Screen, Skeleton, useBottomInset } from '../../../components';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  Gutter,
+  QueryView,
+  Screen,
+  Skeleton,
+  useBottomInset,
+} from '../../../components';
 import QueryScreen from '../../../components/query/QueryScreen';
 import { spacing, useStyles } from '../../../theme';
 import { getPersonName } from '../../../utils/people';
@@ -28,7 +37,10 @@ const ThreadScreen = ({ navigation, route }) => {
     const names = guardians.map(getPersonName).join(', ');
     return (
       <Gutter>
-        <Banner icon="shield-account-outline" message={t('guardians', { names, count: guardians.length })} />
+        <Banner
+          icon="shield-account-outline"
+          message={t('guardians', { names, count: guardians.length })}
+        />
       </Gutter>
     );
   };
@@ -46,7 +58,9 @@ const ThreadScreen = ({ navigation, route }) => {
             <MessageList
               threadId={threadId}
               query={historyQuery}
-              emptyState={<EmptyState icon={THREAD_ICONS[thread.kind]} title={t('list.emptyTitle')} />}
+              emptyState={
+                <EmptyState icon={THREAD_ICONS[thread.kind]} title={t('list.emptyTitle')} />
+              }
             />
           )}
         </QueryView>
@@ -68,7 +82,11 @@ const ThreadScreen = ({ navigation, route }) => {
   // A `BottomBar` would slide over the newest messages, so the whole screen shrinks instead. The
   // offset lets the keyboard cover the footer's padding for the home indicator.
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={spacing.md - paddingBottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.md - paddingBottom}
+      style={styles.screen}
+    >
       <QueryScreen query={threadQuery} title={t('title')} skeleton={SKELETON}>
         {renderThread}
       </QueryScreen>

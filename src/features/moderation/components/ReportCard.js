@@ -17,7 +17,11 @@ const ReportCard = ({ report }) => {
   return (
     <Card>
       <Row justify="space-between" wrap>
-        <Badge tone={resolution ? 'neutral' : 'warning'} icon="flag" label={t(`reasons.${reason}`)} />
+        <Badge
+          tone={resolution ? 'neutral' : 'warning'}
+          icon="flag"
+          label={t(`reasons.${reason}`)}
+        />
         <Text variant="caption" color="textMuted">
           {formatRelativeTime(report.createdAt)}
         </Text>
@@ -61,7 +65,11 @@ const ReportCard = ({ report }) => {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    content: { padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.surfaceMuted },
+    content: {
+      padding: spacing.md,
+      borderRadius: radius.control,
+      backgroundColor: colors.surfaceMuted,
+    },
   });
 
 export default ReportCard;

@@ -11,7 +11,9 @@ const BlockedPeopleScreen = () => {
       <QueryList
         query={peopleQuery}
         skeleton={<Skeleton rowCount={3} />}
-        header={peopleQuery.currentData?.length > 0 && <Banner message={t('blocked.explanation')} />}
+        header={
+          peopleQuery.currentData?.length > 0 && <Banner message={t('blocked.explanation')} />
+        }
         renderItem={({ item }) => <BlockedPersonRow person={item} />}
         emptyState={
           <EmptyState

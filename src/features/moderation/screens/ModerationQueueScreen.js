@@ -26,7 +26,11 @@ const ModerationQueueScreen = () => {
         skeleton={<Skeleton cardHeights={[260, 260]} rowCount={0} />}
         renderItem={({ item }) => <ReportCard report={item} />}
         emptyState={
-          <EmptyState icon="shield-check-outline" title={t('queue.emptyTitle')} message={t('queue.emptyMessage')} />
+          <EmptyState
+            icon="shield-check-outline"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+          />
         }
       />
     </Screen>

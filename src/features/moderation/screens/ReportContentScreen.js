@@ -35,7 +35,11 @@ const ReportContentScreen = ({ navigation, route }) => {
       submitLabel={t('report.submit')}
     >
       <Banner message={t('report.notice')} />
-      <ReasonField control={form.control} name="reason" reasons={productId ? LISTING_REASONS : MESSAGE_REASONS} />
+      <ReasonField
+        control={form.control}
+        name="reason"
+        reasons={productId ? LISTING_REASONS : MESSAGE_REASONS}
+      />
       <TextField control={form.control} name="note" label={t('report.note')} multiline />
     </FormScreen>
   );
