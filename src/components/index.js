@@ -77,5 +77,6 @@ export { default as ToastProvider, useToast } from './overlays/ToastProvider';
 export { default as useAction } from './overlays/useAction';
 export { default as OfflineBanner } from './query/OfflineBanner';
 export { default as QueryList } from './query/QueryList';
+export { default as QueryScreen } from './query/QueryScreen';
 export { default as QueryView } from './query/QueryView';
 export { default as useCsvExport } from './query/useCsvExport';

@@ -1,5 +1,7 @@
 import { useListOwnMembershipsQuery } from '../api';
+import useBookingReminders from '../features/bookings/useBookingReminders';
 import { useDisciplines } from '../features/disciplines/hooks';
+import useThreadEvents from '../features/messaging/useThreadEvents';
 import usePushNotifications from '../features/notifications/usePushNotifications';
 import useAccountLocaleSync from '../features/settings/useAccountLocaleSync';
 import useLiveEvent from '../services/useLiveEvent';
@@ -11,6 +13,8 @@ const SessionEffects = () => {
   useDisciplines();
   useAccountLocaleSync();
   usePushNotifications();
+  useBookingReminders();
+  useThreadEvents();
   return null;
 };
 
