@@ -23,7 +23,7 @@ from tenring.core.queries import lock_entity
 from tenring.extensions import db
 from tenring.member_admin.members.directory import build_is_invited_condition
 from tenring.member_admin.people import build_is_managed_condition, lock_managed_person
-from tenring.notifications.mail import queue_mail
+from tenring.notifications.mail import PersonalMail, queue_personal_mails
 
 INVITATION_VALIDITY = timedelta(days=30)
 TOKEN_BYTES = 24
@@ -51,7 +51,7 @@ def invite_person(
     lock_managed_person(actor, membership)
     [invitation] = _issue_invitations(actor, [membership])
     if send_mail:
-        _queue_invitation_mail(invitation)
+        queue_personal_mails([_build_mail(invitation)])
     return invitation
 
 
@@ -65,8 +65,7 @@ def invite_everyone(actor: Membership) -> int:
         .where(Membership.club_id == actor.club_id, build_is_invitable_condition())
     ).all()
     if memberships:
-        for item in _issue_invitations(actor, memberships):
-            _queue_invitation_mail(item)
+        queue_personal_mails([_build_mail(item) for item in _issue_invitations(actor, memberships)])
     return len(memberships)
 
 
@@ -105,7 +104,7 @@ def _issue_invitations(
     return invitations
 
 
-def _queue_invitation_mail(invitation: IssuedInvitation) -> None:
+def _build_mail(invitation: IssuedInvitation) -> PersonalMail:
     membership = invitation.membership
     person, club = membership.user, membership.club
     if membership.contact_email is None:
@@ -113,12 +112,10 @@ def _queue_invitation_mail(invitation: IssuedInvitation) -> None:
             "no_contact_email", f"membership_id={membership.id} has no contactEmail"
         )
     is_junior = person.date_of_birth is not None and person.is_minor_on(club.today)
-    queue_mail(
+    return PersonalMail(
         address=membership.contact_email,
         locale=person.locale,
         kind="member_admin.junior_invitation" if is_junior else "member_admin.invitation",
         link=invitation.app_path,
-        name=person.name,
-        club=club.name,
-        day_count=INVITATION_VALIDITY.days,
+        parameters={"name": person.name, "club": club.name, "day_count": INVITATION_VALIDITY.days},
     )
