@@ -1,8 +1,9 @@
 """Moves the membership of a managed person, with the club's records of them, to an account."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, exists, or_, select, update
+from sqlalchemy import Column, case, delete, exists, or_, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import aliased
 
@@ -13,6 +14,7 @@ from tenring.core.errors import ConflictError
 from tenring.core.models import Base
 from tenring.eligibility.models import License
 from tenring.extensions import db
+from tenring.results.brackets.models import Match
 from tenring.tournaments.standings_version import invalidate_user_standings
 from tenring.users.models import User
 
@@ -89,19 +91,29 @@ def _require_new_link_approvals(membership: Membership) -> None:
 
 def _reassign_references(person_id: UUID, account_id: UUID) -> None:
     """A managed person has one club, so every row that references them belongs to it."""
-    columns = [
-        foreign_key.parent
-        for table in Base.metadata.tables.values()
-        for foreign_key in table.foreign_keys
-        if foreign_key.target_fullname == "users.id"
-    ]
-    try:
-        for column in columns:
+    for table in Base.metadata.tables.values():
+        # One statement per table, because a check constraint can compare two of its columns.
+        values = {
+            column: case((column == person_id, account_id), else_=column)
+            for column in table.columns
+            if _references_user(column)
+        }
+        if not values:
+            continue
+        try:
             db.session.execute(
-                update(column.table).where(column == person_id).values({column: account_id})
+                update(table).where(or_(*(column == person_id for column in values))).values(values)
             )
-    except IntegrityError:
-        raise ConflictError(
-            "profile_records_conflict",
-            f"user_id={person_id} and user_id={account_id} conflict in table={column.table.name}",
-        ) from None
+        except IntegrityError:
+            raise ConflictError(
+                "profile_records_conflict",
+                f"user_id={person_id} and user_id={account_id} conflict in table={table.name}",
+            ) from None
+
+
+def _references_user(column: Column[Any]) -> bool:
+    # A check constraint, not a foreign key, ties the winner to the athletes of a match.
+    return (
+        any(key.target_fullname == "users.id" for key in column.foreign_keys)
+        or column is Match.__table__.c.winner_id
+    )

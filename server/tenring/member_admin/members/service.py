@@ -11,6 +11,7 @@ from tenring.core.errors import ConflictError
 from tenring.core.queries import assign_values, lock_entity
 from tenring.member_admin.people import require_assignable_roles
 from tenring.payments.ledger import get_balance_cents
+from tenring.tournaments.departure import remove_from_tournaments
 
 
 def update_membership(membership: Membership, values: dict[str, Any]) -> None:
@@ -33,6 +34,7 @@ def end_membership(membership: Membership, *, allow_remaining_balance: bool) -> 
     """Cancel what the person has coming up in the club. Results and payments stay."""
     club = lock_entity(Club, membership.club_id)
     require_other_organizer(club, membership.user_id)
+    remove_from_tournaments(club.id, membership.user_id)
     cancel_future_bookings(club.id, membership.user_id)
 
     lock_entity(Membership, membership.id)
