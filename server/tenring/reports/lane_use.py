@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import Row, SQLColumnExpression, func, select
+from sqlalchemy import Interval, Row, SQLColumnExpression, cast, func, select
 
 from tenring.bookings.models import Booking, BookingStatus, LaneReservation, ReservationKind
 from tenring.clubs.models import Club
@@ -90,11 +90,12 @@ def build_lane_use_report(scope: ReportScope) -> dict[str, Any]:
 
 
 def _sum_bookings(scope: ReportScope, key: SQLColumnExpression[Any]) -> defaultdict[Any, LaneUse]:
+    booked_duration = cast(Booking.end - Booking.start, Interval)
     is_no_show = Booking.status == BookingStatus.NO_SHOW
     rows = db.session.execute(
         select(
             key,
-            func.coalesce(func.sum(Booking.end - Booking.start).filter(~is_no_show), timedelta()),
+            func.coalesce(func.sum(booked_duration).filter(~is_no_show), timedelta()),
             func.count(),
             func.count().filter(is_no_show),
         )

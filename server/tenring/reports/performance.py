@@ -28,7 +28,8 @@ def build_performance_report(scope: ReportScope, source: PerformanceSource) -> d
     is_practice = source is PerformanceSource.PRACTICE
     results = _select_practice_results(scope) if is_practice else _select_tournament_results(scope)
     discipline = scope.discipline or _find_most_common_discipline(results)
-    average = func.sum(results.c.average * results.c.weight) / func.sum(results.c.weight)
+    weighted_sum = func.sum(results.c.average * results.c.weight)
+    average = cast(weighted_sum / func.sum(results.c.weight), Float)
     day_index = results.c.date - scope.start_date
     trend = func.regr_slope(results.c.average, day_index) * (
         func.max(day_index) - func.min(day_index)

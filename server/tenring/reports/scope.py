@@ -136,7 +136,7 @@ def build_scope(
     if not 1 <= scope.day_count <= MAX_PERIOD_YEARS * 366:
         raise InvalidInputError(
             "invalid_report_period",
-            f"endDate={end_date} must be 0 to {MAX_PERIOD_YEARS} years after startDate={start_date}",
+            f"endDate={end_date} is not 0 to {MAX_PERIOD_YEARS} years after startDate={start_date}",
             {"field": "endDate", "maxYears": MAX_PERIOD_YEARS},
         )
     return scope

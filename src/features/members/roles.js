@@ -1,8 +1,15 @@
 import i18n from '../../i18n';
 import { joinDetails } from '../../utils/text';
+import { buildMessage, yup } from '../../utils/validation';
 
-export const ROLES = ['organizer', 'coach', 'athlete', 'seller', 'follower'];
+const ROLES = ['organizer', 'coach', 'athlete', 'seller', 'follower'];
 
 /** "Organizer · Athlete" */
 export const formatRoles = roles =>
   joinDetails(...ROLES.filter(role => roles.includes(role)).map(role => i18n.t(`roles.${role}`)));
+
+/** Only someone with a login can be an organizer. */
+export const listAssignableRoles = hasLogin =>
+  ROLES.filter(role => hasLogin || role !== 'organizer');
+
+export const rolesSchema = yup.array().min(1, buildMessage('members:membership.roleRequired'));

@@ -68,7 +68,9 @@ def add_managed_person(values: dict[str, Any], club_id: UUID) -> tuple[MemberDet
 def get_member(membership_id: UUID) -> MemberDetail:
     """Return a member. `details` is for them, their guardians, their coaches and organizers."""
     membership = get_entity(Membership, membership_id)
-    return get_member_detail(require_membership(current_user.id, membership.club_id), membership)
+    is_own = membership.user_id == current_user.id
+    actor = require_membership(current_user.id, membership.club_id, allow_guest=is_own)
+    return get_member_detail(actor, membership)
 
 
 @blueprint.route("/memberships/<uuid:membership_id>", methods=["PATCH"], tags=["members", "clubs"])

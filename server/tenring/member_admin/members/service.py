@@ -9,6 +9,7 @@ from tenring.clubs.organizers import require_other_organizer
 from tenring.clubs.service import delete_membership, queue_membership_changed, unassign_coach
 from tenring.core.errors import ConflictError
 from tenring.core.queries import assign_values, lock_entity
+from tenring.marketplace.departure import remove_from_marketplace
 from tenring.member_admin.people import require_assignable_roles
 from tenring.payments.ledger import get_balance_cents
 from tenring.tournaments.departure import remove_from_tournaments
@@ -36,6 +37,7 @@ def end_membership(membership: Membership, *, allow_remaining_balance: bool) -> 
     require_other_organizer(club, membership.user_id)
     remove_from_tournaments(club.id, membership.user_id)
     cancel_future_bookings(club.id, membership.user_id)
+    remove_from_marketplace(club.id, membership.user_id)
 
     lock_entity(Membership, membership.id)
     balance_cents = get_balance_cents(club.id, membership.user_id)

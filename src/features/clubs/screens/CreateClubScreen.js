@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useCreateClubMutation } from '../../../api';
-import { FormScreen, SelectField, TextField, useApiForm } from '../../../components';
+import { FormScreen, SelectField, useApiForm } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { buildNameSchema, yup } from '../../../utils/validation';
-import { listCurrencyOptions, listTimezoneOptions } from '../regionOptions';
+import { yup } from '../../../utils/validation';
+import ClubFields, { clubSchema } from '../components/ClubFields';
+import { listCurrencyOptions } from '../regionOptions';
 import useEnterClub from '../useEnterClub';
 
-const schema = yup.object({
-  name: buildNameSchema(),
-  timezone: yup.string().required(),
-  currency: yup.string().required(),
-});
+const schema = clubSchema.shape({ currency: yup.string().required() });
 
 const CreateClubScreen = () => {
   const { t } = useTranslation('clubs');
@@ -30,19 +27,7 @@ const CreateClubScreen = () => {
 
   return (
     <FormScreen form={form} title={t('create.title')} submitLabel={t('create.submit')}>
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('create.name')}
-        autoCapitalize="words"
-      />
-      <SelectField
-        control={form.control}
-        name="timezone"
-        label={t('create.timezone')}
-        hint={t('create.timezoneHint')}
-        options={listTimezoneOptions(timezone)}
-      />
+      <ClubFields control={form.control} initialTimezone={timezone} />
       <SelectField
         control={form.control}
         name="currency"

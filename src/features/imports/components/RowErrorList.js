@@ -20,7 +20,7 @@ const RowErrorList = ({ errors, errorCount }) => {
       </ListGroup>
       {errorCount > errors.length && (
         <Text variant="caption" color="textMuted" align="center">
-          {t('moreErrors', { count: errorCount - errors.length })}
+          {t('moreRows', { count: errorCount - errors.length })}
         </Text>
       )}
     </>
