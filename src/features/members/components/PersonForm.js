@@ -11,22 +11,14 @@ import {
   useApiForm,
   useToast,
 } from '../../../components';
-import { buildEmailSchema, buildNameSchema, yup } from '../../../utils/validation';
+import { buildEmailSchema } from '../../../utils/validation';
 import BirthDateField from '../../auth/components/BirthDateField';
 import FullNameField from '../../auth/components/FullNameField';
 import { useCurrentClub } from '../../clubs/hooks';
+import { profileSchema } from '../../profile/profileForm';
 import { listAssignableRoles, rolesSchema } from '../roles';
 
-const MAX_PHONE_LENGTH = 40;
-
-const schema = yup.object({
-  name: buildNameSchema(),
-  roles: rolesSchema,
-  contactEmail: buildEmailSchema(),
-  phone: yup.string().trim().max(MAX_PHONE_LENGTH),
-  emergencyContactName: buildNameSchema().notRequired(),
-  emergencyContactPhone: yup.string().trim().max(MAX_PHONE_LENGTH),
-});
+const schema = profileSchema.shape({ roles: rolesSchema, contactEmail: buildEmailSchema() });
 
 const buildDefaultValues = ({ person, roles = ['athlete'], details } = {}) => ({
   name: person?.name ?? '',
