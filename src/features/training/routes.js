@@ -1,1 +1,7 @@
-export default {};
+import TrainingScreen from './screens/TrainingScreen';
+
+export default {
+  tabs: {
+    Training: { screen: TrainingScreen, linking: 'training' },
+  },
+};
