@@ -26,6 +26,7 @@ const StackedBarChart = ({ label, data, series, formatValue, height = 150 }) => 
       series={series.map(({ color }, index) => ({ yKey: String(index), color: colors[color] }))}
       legend={false}
       yTickCount={3}
+      formatYLabel={value => formatValue(value)}
       barRadius={2}
       barWidthRatio={0.85}
     />

@@ -1,5 +1,0 @@
-from seed.club import DemoClub
-
-
-def seed_marketplace(demo: DemoClub) -> None:
-    pass
