@@ -95,6 +95,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("club_id", "name", name=op.f("uq_certification_types_club_id_name")),
     )
     op.create_table(
+        "club_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "de", "fr", "es", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "ready",
+                "failed",
+                name="clubexportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_club_exports_club_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_club_exports")),
+    )
+    op.create_index(op.f("ix_club_exports_club_id"), "club_exports", ["club_id"], unique=False)
+    op.create_table(
         "lane_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -2354,6 +2383,8 @@ def downgrade() -> None:
     op.drop_table("lanes")
     op.drop_index(op.f("ix_lane_blocks_club_id"), table_name="lane_blocks")
     op.drop_table("lane_blocks")
+    op.drop_index(op.f("ix_club_exports_club_id"), table_name="club_exports")
+    op.drop_table("club_exports")
     op.drop_table("certification_types")
     op.drop_table("booking_policies")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
