@@ -1,4 +1,4 @@
-const { createAccount } = require('../support/accounts');
+const { createAccount, createClub } = require('../support/accounts');
 const { pressButton } = require('../support/phone');
 const { captureScreen } = require('../support/screenshots');
 
@@ -10,4 +10,12 @@ captureScreen('CreateClub', {
   login: createAccount,
   link: '/clubs/new',
   prepare: (page, t) => pressButton(page, t('clubs:create.timezone')),
+});
+captureScreen('ClubSettings', { login: 'organizer', link: '/club-settings' });
+captureScreen('ClubForm', { login: 'organizer', link: '/club-settings/details' });
+captureScreen('CertificationTypes', { login: 'organizer', link: '/certification-types' });
+captureScreen('CertificationTypes', {
+  name: 'CertificationTypes-empty',
+  login: async () => (await createClub()).organizer,
+  link: '/certification-types',
 });

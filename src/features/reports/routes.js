@@ -1,1 +1,9 @@
-export default {};
+import ClubExportScreen from './screens/ClubExportScreen';
+import ReportsScreen from './screens/ReportsScreen';
+
+export default {
+  club: {
+    Reports: { screen: ReportsScreen, linking: 'reports' },
+    ClubExport: { screen: ClubExportScreen, linking: 'club-export' },
+  },
+};
