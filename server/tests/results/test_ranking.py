@@ -1,3 +1,5 @@
+from copy import deepcopy
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -8,16 +10,23 @@ from tenring.tournaments.models import ResultStatus, TieBreak
 SEEDED = settings(derandomize=True, database=None, deadline=None)
 
 
-def build_result(scores, inner_tens=None, shoot_off=None, status=None):
+def build_result(scores, inner_tens=None, shoot_off=None, status=None, division=None):
     series = [None if score is None else round(score * 10) for score in scores]
     shot_series = [tenths for tenths in series if tenths is not None]
-    return Result(series, sum(shot_series) if shot_series else None, inner_tens, shoot_off, status)
+    return Result(
+        series_tenths=series,
+        total_tenths=sum(shot_series) if shot_series else None,
+        inner_tens=inner_tens,
+        shoot_off_tenths=shoot_off,
+        status=status,
+        division=division,
+    )
 
 
 def list_ranks(results, tie_break=TieBreak.INNER_TENS):
     """Return the rank of each of `results`, in their order."""
-    ranks = {id(result): placing.rank for result, placing in rank_results(results, tie_break)}
-    return [ranks[id(result)] for result in results]
+    rank_results(results, tie_break)
+    return [result.placing.rank for result in results]
 
 
 # The ranges are narrow, so that most examples contain ties.
@@ -27,6 +36,7 @@ result_lists = st.lists(
         scores=st.lists(st.integers(98, 100), min_size=3, max_size=3),
         inner_tens=st.integers(0, 2),
         status=st.sampled_from([None, None, None, *ResultStatus]),
+        division=st.sampled_from([None, "Women", "Men"]),
     ),
     max_size=25,
 )
@@ -74,7 +84,7 @@ def test_unranked_order_is_no_score_then_dns_then_dsq():
         [build_result([None], status=item) for item in statuses], TieBreak.COUNTBACK
     )
 
-    assert [result.status for result, _ in placed] == [None, ResultStatus.DNS, ResultStatus.DSQ]
+    assert [result.status for result in placed] == [None, ResultStatus.DNS, ResultStatus.DSQ]
 
 
 @pytest.mark.parametrize(
@@ -90,7 +100,7 @@ def test_unranked_order_is_no_score_then_dns_then_dsq():
 def test_tie_decision_names_first_differing_criterion(leader, expected_decision):
     placed = rank_results([build_result([97, 98, 99], 5), leader], TieBreak.INNER_TENS)
 
-    assert [placing.tie_decision for _, placing in placed] == [expected_decision, None]
+    assert [result.placing.tie_decision for result in placed] == [expected_decision, None]
 
 
 @SEEDED
@@ -118,3 +128,14 @@ def test_rank_is_one_more_than_count_of_better_results(results, tie_break):
 @given(result_lists)
 def test_ranks_do_not_depend_on_input_order(results):
     assert list_ranks(results[::-1]) == list_ranks(results)[::-1]
+
+
+@SEEDED
+@given(result_lists)
+def test_division_ranks_equal_ranks_of_that_division_alone(results):
+    women = [result for result in results if result.division == "Women"]
+    expected_ranks = list_ranks(deepcopy(women))
+
+    rank_results(results, TieBreak.INNER_TENS)
+
+    assert [result.division_placing.rank for result in women] == expected_ranks

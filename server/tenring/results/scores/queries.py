@@ -1,12 +1,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, func, select
+from sqlalchemy import BindParameter, Select, Subquery, func, select
 
 from tenring.results.scores.models import Penalty, ScoreEntry, ScoreState
 
 
-def select_score_totals(tournament_ids: Collection[UUID] | Select[UUID]) -> Subquery:
+def select_score_totals(
+    tournament_ids: Collection[UUID] | Select[UUID] | BindParameter[UUID],
+) -> Subquery:
     """Aggregate the current scores, after penalties, into one row per tournament and athlete.
 
     The columns are `tournament_id`, `user_id`, `total_tenths`, `series_count`, `inner_tens`,

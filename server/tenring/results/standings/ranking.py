@@ -1,15 +1,18 @@
 """Orders qualification results and names the criterion that separates equal totals."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from itertools import zip_longest
+from operator import eq, itemgetter
 from typing import NamedTuple, TypeVar
 
 from tenring.tournaments.models import ResultStatus, TieBreak
 
 # Sorts below a recorded value of 0.
 MISSING_VALUE = -1
+RANKED_STATUSES = (None, ResultStatus.DNF)
 UNRANKED_ORDER = {None: 0, ResultStatus.DNF: 1, ResultStatus.DNS: 2, ResultStatus.DSQ: 3}
 
 
@@ -19,7 +22,21 @@ class TieCriterion(StrEnum):
     SERIES = "series"
 
 
-@dataclass(slots=True)
+class TieDecision(NamedTuple):
+    criterion: TieCriterion
+    series: int | None = None
+
+
+class Placing(NamedTuple):
+    rank: int | None = None
+    # Why this result is ahead of the next rank, if that has the same total.
+    tie_decision: TieDecision | None = None
+
+
+UNRANKED = Placing()
+
+
+@dataclass(slots=True, kw_only=True)
 class Result:
     # One item per series, after penalties; None for a series that was not shot.
     series_tenths: list[int | None]
@@ -27,76 +44,68 @@ class Result:
     inner_tens: int | None
     shoot_off_tenths: int | None
     status: ResultStatus | None
+    division: str | None
+    placing: Placing = UNRANKED
+    division_placing: Placing = UNRANKED
 
     @property
     def is_ranked(self) -> bool:
-        return self.total_tenths is not None and self.status in (None, ResultStatus.DNF)
+        return self.total_tenths is not None and self.status in RANKED_STATUSES
 
     @property
     def completed_series_count(self) -> int:
         return len(self.series_tenths) - self.series_tenths.count(None)
 
 
-@dataclass(frozen=True, slots=True)
-class TieDecision:
-    criterion: TieCriterion
-    series: int | None = None
-
-
-@dataclass(slots=True)
-class Placing:
-    rank: int | None = None
-    # Why this result is ahead of the next rank, if that has the same total.
-    tie_decision: TieDecision | None = None
-
-
-class SortKey(NamedTuple):
-    total: int
-    shoot_off: int
-    inner_tens: int
-    series_from_last: tuple[int, ...]
-
-
 ResultT = TypeVar("ResultT", bound=Result)
+# The total, the shoot-off, the inner tens, then the series from last to first.
+SortKey = list[int]
+DECISIONS_BY_KEY_INDEX = {
+    1: TieDecision(TieCriterion.SHOOT_OFF),
+    2: TieDecision(TieCriterion.INNER_TENS),
+}
 
 
-def rank_results(results: Iterable[ResultT], tie_break: TieBreak) -> list[tuple[ResultT, Placing]]:
-    """Return the results from first to last. Equal ones share a rank and keep their order."""
-    results_by_key: dict[SortKey, list[ResultT]] = {}
-    unranked_results = []
-    for result in results:
-        if result.is_ranked:
-            results_by_key.setdefault(_build_sort_key(result, tie_break), []).append(result)
-        else:
-            unranked_results.append(result)
+def rank_results(results: Sequence[ResultT], tie_break: TieBreak) -> list[ResultT]:
+    """Set both placings and return the results from first to last. Equal ones keep their order."""
+    counts_inner_tens = tie_break is TieBreak.INNER_TENS
+    ranked = [
+        (_build_sort_key(item, counts_inner_tens), item) for item in results if item.is_ranked
+    ]
+    ranked.sort(key=itemgetter(0), reverse=True)
 
-    placed_results: list[tuple[ResultT, Placing]] = []
-    keys = sorted(results_by_key, reverse=True)
-    for key, next_key in zip_longest(keys, keys[1:]):
-        placing = Placing(len(placed_results) + 1, _find_tie_decision(key, next_key))
-        placed_results += [(result, placing) for result in results_by_key[key]]
+    ranked_by_division = defaultdict(list)
+    for (key, result), placing in zip(ranked, _list_placings(ranked), strict=True):
+        result.placing = placing
+        if result.division:
+            ranked_by_division[result.division].append((key, result))
+    for group in ranked_by_division.values():
+        for (_, result), placing in zip(group, _list_placings(group), strict=True):
+            result.division_placing = placing
 
-    unranked_results.sort(key=lambda result: UNRANKED_ORDER[result.status])
-    return placed_results + [(result, Placing()) for result in unranked_results]
+    unranked = [result for result in results if not result.is_ranked]
+    unranked.sort(key=lambda result: UNRANKED_ORDER[result.status])
+    return [result for _, result in ranked] + unranked
 
 
-def _build_sort_key(result: Result, tie_break: TieBreak) -> SortKey:
-    series = [MISSING_VALUE if tenths is None else tenths for tenths in result.series_tenths]
-    return SortKey(
-        total=result.total_tenths or 0,
-        shoot_off=MISSING_VALUE if result.shoot_off_tenths is None else result.shoot_off_tenths,
-        inner_tens=(result.inner_tens or 0) if tie_break is TieBreak.INNER_TENS else 0,
-        series_from_last=tuple(reversed(series)),
-    )
+def _build_sort_key(result: Result, counts_inner_tens: bool) -> SortKey:
+    inner_tens = (result.inner_tens or 0) if counts_inner_tens else 0
+    values = (result.total_tenths, result.shoot_off_tenths, inner_tens, *result.series_tenths[::-1])
+    return [MISSING_VALUE if value is None else value for value in values]
+
+
+def _list_placings(ranked: Sequence[tuple[SortKey, Result]]) -> list[Placing]:
+    placings: list[Placing] = []
+    keys = [key for key, _ in ranked]
+    for position, (key, next_key) in enumerate(zip_longest(keys, keys[1:]), start=1):
+        if key != next_key:
+            tied_count = position - len(placings)
+            placings += [Placing(len(placings) + 1, _find_tie_decision(key, next_key))] * tied_count
+    return placings
 
 
 def _find_tie_decision(key: SortKey, next_key: SortKey | None) -> TieDecision | None:
-    if next_key is None or key.total != next_key.total:
+    if next_key is None or key[0] != next_key[0]:
         return None
-    if key.shoot_off != next_key.shoot_off:
-        return TieDecision(TieCriterion.SHOOT_OFF)
-    if key.inner_tens != next_key.inner_tens:
-        return TieDecision(TieCriterion.INNER_TENS)
-    pairs = zip(key.series_from_last, next_key.series_from_last, strict=True)
-    offset = next(index for index, (own, other) in enumerate(pairs) if own != other)
-    return TieDecision(TieCriterion.SERIES, series=len(key.series_from_last) - offset)
+    index = list(map(eq, key, next_key)).index(False)
+    return DECISIONS_BY_KEY_INDEX.get(index) or TieDecision(TieCriterion.SERIES, len(key) - index)

@@ -1,25 +1,22 @@
 """The standings of a tournament, as plain values that are safe to share between requests."""
 
 import json
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-from tenring.results.standings.ranking import Placing, Result, TieDecision
+from tenring.results.standings.ranking import Result, TieDecision
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, kw_only=True)
 class StandingRow(Result):
     penalty_tenths: int | None
     user_id: UUID
     name: str
     home_club: str
-    division: str | None
     start_number: int | None
     is_out_of_competition: bool
-    placing: Placing = field(default_factory=Placing)
-    division_placing: Placing = field(default_factory=Placing)
 
 
 @dataclass(frozen=True)
@@ -31,7 +28,7 @@ class Standings:
     def encoded_json(self) -> bytes:
         """The body that `StandingsSchema` describes; marshmallow is too slow for 2,000 rows."""
         body = {"standingsVersion": self.version, "rows": list(map(_serialize_row, self.rows))}
-        return json.dumps(body, separators=(",", ":")).encode()
+        return json.dumps(body, separators=(",", ":"), check_circular=False).encode()
 
 
 def _serialize_row(row: StandingRow) -> dict[str, Any]:

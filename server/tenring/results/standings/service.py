@@ -1,9 +1,10 @@
 from collections import defaultdict
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, Select, bindparam, func, select
 
 from tenring.extensions import db
 from tenring.results.scores.queries import select_score_totals
@@ -35,28 +36,29 @@ def get_standings_by_id(tournaments: Collection[Tournament]) -> dict[UUID, Stand
     if uncached:
         rows_by_id = _fetch_rows(uncached)
         for tournament in uncached:
-            standings_by_id[tournament.id] = _rank_rows(tournament, rows_by_id[tournament.id])
+            rows = rank_results(rows_by_id[tournament.id], tournament.tie_break)
+            standings_by_id[tournament.id] = Standings(tournament.standings_version, rows)
             _cache.store_standings(tournament.id, standings_by_id[tournament.id])
     return standings_by_id
 
 
-def _rank_rows(tournament: Tournament, rows: list[StandingRow]) -> Standings:
-    ranked_rows = []
-    for row, placing in rank_results(rows, tournament.tie_break):
-        row.placing = placing
-        ranked_rows.append(row)
-    for division in tournament.divisions:
-        division_rows = [row for row in ranked_rows if row.division == division]
-        for row, placing in rank_results(division_rows, tournament.tie_break):
-            row.division_placing = placing
-    return Standings(tournament.standings_version, ranked_rows)
-
-
 def _fetch_rows(tournaments: Collection[Tournament]) -> defaultdict[UUID, list[StandingRow]]:
     series_counts = {tournament.id: tournament.series_count for tournament in tournaments}
-    totals = select_score_totals(list(series_counts))
+    rows_by_id = defaultdict(list)
+    for row in db.session.execute(_build_statement(), {"tournament_ids": list(series_counts)}):
+        rows_by_id[row.tournament_id].append(_build_row(row, series_counts[row.tournament_id]))
+    return rows_by_id
+
+
+# Building this statement takes longer than executing it for a small tournament.
+@cache
+def _build_statement() -> Select[*tuple[Any, ...]]:
+    tournament_ids = bindparam(
+        "tournament_ids", type_=Registration.tournament_id.type, expanding=True
+    )
+    totals = select_score_totals(tournament_ids)
     inner_tens = func.coalesce(totals.c.inner_tens, Registration.imported_inner_ten_count)
-    statement = (
+    return (
         select(
             Registration.tournament_id,
             totals.c.series_numbers,
@@ -80,16 +82,11 @@ def _fetch_rows(tournaments: Collection[Tournament]) -> defaultdict[UUID, list[S
             & (totals.c.user_id == Registration.user_id),
         )
         .where(
-            Registration.tournament_id.in_(series_counts),
+            Registration.tournament_id.in_(tournament_ids),
             Registration.status == RegistrationStatus.CONFIRMED,
         )
         .order_by(Registration.start_number)
     )
-
-    rows_by_id = defaultdict(list)
-    for row in db.session.execute(statement):
-        rows_by_id[row.tournament_id].append(_build_row(row, series_counts[row.tournament_id]))
-    return rows_by_id
 
 
 def _build_row(row: Row[*tuple[Any, ...]], series_count: int) -> StandingRow:

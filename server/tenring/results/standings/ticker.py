@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 
-from sqlalchemy import RowMapping, func, select
+from sqlalchemy import RowMapping, Select, bindparam, func, select
 
 from tenring.core.events import queue_event
 from tenring.extensions import db
@@ -63,28 +64,40 @@ def list_followed_athletes(access: TournamentAccess) -> list[dict[str, Any]]:
 
 
 def _list_latest_scores(tournament: Tournament) -> Sequence[RowMapping]:
-    relay_count = select(func.count()).where(Relay.tournament_id == tournament.id).correlate(None)
-    statement = (
+    parameters = {"tournament_id": tournament.id}
+    return db.session.execute(_build_latest_scores_statement(), parameters).mappings().all()
+
+
+@cache
+def _build_latest_scores_statement() -> Select[*tuple[Any, ...]]:
+    tournament_id = bindparam("tournament_id", type_=Tournament.id.type)
+    relay_count = select(func.count()).where(Relay.tournament_id == tournament_id).correlate(None)
+    scores = (
+        select(ScoreEntry)
+        .where(ScoreEntry.tournament_id == tournament_id, ScoreEntry.state == ScoreState.CURRENT)
+        .order_by(ScoreEntry.created_at.desc(), ScoreEntry.id.desc())
+        .limit(LATEST_SCORE_COUNT)
+        .subquery()
+    )
+    return (
         select(
-            ScoreEntry.id,
-            ScoreEntry.user_id,
+            scores.c.id,
+            scores.c.user_id,
             User.name,
-            ScoreEntry.series,
-            ScoreEntry.score_tenths,
+            scores.c.series,
+            scores.c.score_tenths,
             Relay.number.label("relay_number"),
             relay_count.scalar_subquery().label("relay_count"),
         )
-        .join(User, User.id == ScoreEntry.user_id)
+        .select_from(scores)
+        .join(User, User.id == scores.c.user_id)
         .join(
             Registration,
-            (Registration.tournament_id == ScoreEntry.tournament_id)
-            & (Registration.user_id == ScoreEntry.user_id)
+            (Registration.tournament_id == tournament_id)
+            & (Registration.user_id == scores.c.user_id)
             & (Registration.status == RegistrationStatus.CONFIRMED),
         )
         .outerjoin(RelayAssignment, RelayAssignment.registration_id == Registration.id)
         .outerjoin(Relay, Relay.id == RelayAssignment.relay_id)
-        .where(ScoreEntry.tournament_id == tournament.id, ScoreEntry.state == ScoreState.CURRENT)
-        .order_by(ScoreEntry.created_at.desc(), ScoreEntry.id.desc())
-        .limit(LATEST_SCORE_COUNT)
+        .order_by(scores.c.created_at.desc(), scores.c.id.desc())
     )
-    return db.session.execute(statement).mappings().all()
