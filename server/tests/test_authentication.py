@@ -18,6 +18,7 @@ PUBLIC_VIEWS = {
     # Authorized by a secret token or a signature in the request.
     "reset_password",
     "download_upload",
+    "download_club_export",
     "get_profile_invitation",
     "claim_profile_with_new_login",
     "show_results",

@@ -4,12 +4,12 @@ import textwrap
 from datetime import UTC, datetime, timedelta
 
 from flask import current_app, render_template
-from flask_mail import Message
 from sqlalchemy import delete, select
 
 from tenring.core.links import build_app_link
-from tenring.extensions import db, mail
+from tenring.extensions import db
 from tenring.notifications.models import OutboxMail
+from tenring.notifications.smtp import VerifiedConnection
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 MAX_RETRY_DELAY_DOUBLINGS = 6
@@ -42,14 +42,13 @@ def send_mail(outbox_mail: OutboxMail) -> None:
     url = build_app_link(outbox_mail.link)
     # SMTP limits a line to 998 bytes, and Flask-Mail applies no transfer encoding.
     body = textwrap.fill(outbox_mail.body, BODY_LINE_LENGTH, break_on_hyphens=False)
-    mail.send(
-        Message(
+    with VerifiedConnection(current_app.extensions["mail"]) as connection:
+        connection.send_message(
             subject=outbox_mail.subject,
             recipients=[outbox_mail.address],
             body=f"{body}\n\n{url}\n",
             html=render_template("mail.html", mail=outbox_mail, body=body, url=url),
         )
-    )
     db.session.execute(delete(OutboxMail).where(OutboxMail.id == outbox_mail.id))
 
 

@@ -6,8 +6,7 @@ from tenring.core.events import commit_and_publish, queue_task
 from tenring.notifications import inbox, mail_delivery
 
 MAIL_BATCH_SIZE = 10
-# Flask-Mail sets no SMTP timeout. The limit is below `FIRST_RETRY_DELAY`, so that two workers
-# never send the same mail at once.
+# Below `FIRST_RETRY_DELAY`, so that two workers never send the same mail at once.
 MAIL_TIME_LIMIT_SECONDS = 50
 
 logger = logging.getLogger(__name__)

@@ -15,6 +15,7 @@ from tenring.eligibility import personal_data as eligibility
 from tenring.extensions import db
 from tenring.logistics import personal_data as logistics
 from tenring.marketplace import personal_data as marketplace
+from tenring.messaging import personal_data as messaging
 from tenring.notifications import personal_data as notifications
 from tenring.payments import personal_data as payments
 from tenring.results import personal_data as results
@@ -37,6 +38,7 @@ class PersonalDataModule(Protocol):
 
 # In deletion order: a package still needs the rows of those below it to refund and notify.
 MODULES_BY_SECTION: dict[str, PersonalDataModule] = {
+    "messaging": messaging,
     "logistics": logistics,
     "results": results,
     "tournaments": tournaments,

@@ -1,5 +1,9 @@
 import email
 import email.policy
+import os
+import shlex
+import ssl
+import subprocess
 from datetime import UTC, datetime, timedelta
 from unittest.mock import Mock
 
@@ -29,9 +33,25 @@ class RecordingHandler:
         return "250 OK"
 
 
+@pytest.fixture(scope="module")
+def certificate_path(tmp_path_factory):
+    """A self-signed certificate for loopback, with its key beside it."""
+    directory = tmp_path_factory.mktemp("tls")
+    command = (
+        "openssl req -x509 -newkey ed25519 -nodes -keyout server.key -out server.crt "
+        "-subj /CN=test -addext subjectAltName=IP:127.0.0.1"
+    )
+    subprocess.run(shlex.split(command), cwd=directory, check=True, capture_output=True)
+    return directory / "server.crt"
+
+
 @pytest.fixture
-def smtp_server(app, database, monkeypatch):
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
+def smtp_server(app, database, monkeypatch, certificate_path):
+    tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    tls_context.load_cert_chain(certificate_path, certificate_path.with_suffix(".key"))
+    controller = Controller(
+        RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), tls_context=tls_context
+    )
     monkeypatch.setitem(app.config, "MAIL_SERVER", controller.hostname)
     mail_state = app.extensions["mail"]
     monkeypatch.setattr(mail_state, "server", controller.hostname)
@@ -87,6 +107,19 @@ def test_long_non_ascii_subject_and_body_are_delivered(smtp_server, database):
     [message] = smtp_server.messages
     assert message["Subject"] == mail.subject
     assert get_content(message, "plain").count("Schießanlage") == 200
+
+
+@pytest.mark.parametrize(("is_trusted", "expected_count"), [(True, 1), (False, 0)])
+def test_starttls_requires_trusted_certificate(
+    app, smtp_server, certificate_path, monkeypatch, is_trusted, expected_count
+):
+    monkeypatch.setattr(app.extensions["mail"], "use_tls", True)
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path) if is_trusted else os.devnull)
+    queue_example_mail()
+
+    deliver_mail()
+
+    assert len(smtp_server.messages) == expected_count
 
 
 def test_delivered_mail_leaves_no_row(smtp_server):

@@ -7,3 +7,9 @@ export const CATEGORY_ICONS = {
   orders: 'package-variant',
   club: 'shield-account',
 };
+
+// Only these categories have time-critical notifications, which the server also sends by mail.
+const MAIL_CATEGORIES = ['bookings', 'tournaments', 'club'];
+
+export const hasChannel = (category, channel) =>
+  channel === 'push' || MAIL_CATEGORIES.includes(category);

@@ -172,7 +172,7 @@ test.each([
 });
 
 describe('notification settings', () => {
-  const preference = { category: 'orders', isPushEnabled: true, isMailEnabled: true };
+  const preference = { category: 'bookings', isPushEnabled: true, isMailEnabled: true };
   const responses = {
     'GET /notification-preferences': [preference],
     'PATCH /notification-preferences': '',
@@ -182,7 +182,7 @@ describe('notification settings', () => {
     const { getRequestBodies } = await renderScreen(NotificationSettingsScreen, { responses });
 
     await userEvent.press(screen.getByRole('tab', { name: 'Email' }));
-    await userEvent.press(screen.getByRole('switch', { name: 'Orders' }));
+    await userEvent.press(screen.getByRole('switch', { name: 'Bookings' }));
 
     expect(getRequestBodies('PATCH /notification-preferences')).toEqual([
       { ...preference, isMailEnabled: false },
@@ -194,10 +194,10 @@ describe('notification settings', () => {
     server.reset();
     server.onAny().networkError();
 
-    await userEvent.press(await screen.findByRole('switch', { name: 'Orders' }));
+    await userEvent.press(await screen.findByRole('switch', { name: 'Bookings' }));
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Orders' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Bookings' })).toBeChecked();
   });
 
   test('open the system settings when the permission stays denied', async () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestPasswordResetMutation } from '../../../api';
-import { EmailField, FormScreen, Text, useApiForm } from '../../../components';
+import { EmailField, FormScreen, useApiForm } from '../../../components';
 import { buildEmailSchema, yup } from '../../../utils/validation';
+import FormIntroduction from '../components/FormIntroduction';
 import OutcomeScreen from '../components/OutcomeScreen';
 
 const schema = yup.object({ email: buildEmailSchema().required() });
@@ -31,7 +32,11 @@ const ForgotPasswordScreen = ({ route }) => {
       title={t('forgotPassword.title')}
       submitLabel={t('forgotPassword.submit')}
     >
-      <Text color="textMuted">{t('forgotPassword.message')}</Text>
+      <FormIntroduction
+        icon="email-lock"
+        headline={t('forgotPassword.headline')}
+        message={t('forgotPassword.message')}
+      />
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
     </FormScreen>
   );

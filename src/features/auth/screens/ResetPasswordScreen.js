@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResetPasswordMutation } from '../../../api';
-import { Button, FormScreen, Text, useApiForm } from '../../../components';
+import { Button, FormScreen, useApiForm } from '../../../components';
 import { yup } from '../../../utils/validation';
+import FormIntroduction from '../components/FormIntroduction';
 import NewPasswordField from '../components/NewPasswordField';
 import OutcomeScreen from '../components/OutcomeScreen';
 import { newPasswordSchema } from '../passwordSchema';
@@ -35,7 +36,11 @@ const ResetPasswordScreen = ({ navigation, route }) => {
   }
   return (
     <FormScreen form={form} title={t('forgotPassword.title')} submitLabel={t('password.submit')}>
-      <Text color="textMuted">{t('resetPassword.message')}</Text>
+      <FormIntroduction
+        icon="lock-reset"
+        headline={t('resetPassword.headline')}
+        message={t('resetPassword.message')}
+      />
       <NewPasswordField
         control={form.control}
         name="newPassword"

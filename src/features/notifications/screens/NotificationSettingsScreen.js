@@ -16,7 +16,7 @@ import {
   useAction,
 } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
-import { CATEGORY_ICONS } from '../categories';
+import { CATEGORY_ICONS, hasChannel } from '../categories';
 import PermissionBanner from '../components/PermissionBanner';
 
 const FIELD_BY_CHANNEL = { push: 'isPushEnabled', mail: 'isMailEnabled' };
@@ -81,7 +81,11 @@ const NotificationSettingsScreen = () => {
             <Text variant="bodySmall" color="textMuted">
               {t(`channels.${channel}.hint`, { email: user.email })}
             </Text>
-            <ListGroup>{preferences.map(renderPreference)}</ListGroup>
+            <ListGroup>
+              {preferences
+                .filter(({ category }) => hasChannel(category, channel))
+                .map(renderPreference)}
+            </ListGroup>
           </>
         )}
       </QueryView>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field, IconButton, ListGroup, ListRow } from '../../../components';
+import { Field, ListGroup, ListRow } from '../../../components';
 import useFieldUpload from '../useFieldUpload';
 import FileSourceSheet from './FileSourceSheet';
 import UploadProgressRow from './UploadProgressRow';
@@ -24,18 +24,7 @@ const UploadField = ({ form, name, label, hint, kinds = ['image', 'pdf'], maxCou
     <Field label={label} hint={hint} error={fieldState.error}>
       <ListGroup>
         {field.value.map(upload => (
-          <UploadRow
-            key={upload.id}
-            upload={upload}
-            trailing={
-              <IconButton
-                variant="plain"
-                icon="close"
-                label={t('remove', { name: upload.fileName })}
-                onPress={() => removeUpload(upload)}
-              />
-            }
-          />
+          <UploadRow key={upload.id} upload={upload} onRemove={() => removeUpload(upload)} />
         ))}
         {transfer.file && <UploadProgressRow transfer={transfer} />}
         {!transfer.file && field.value.length < maxCount && (

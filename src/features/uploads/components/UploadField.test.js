@@ -50,6 +50,25 @@ test.each([
   expect(onSubmit).toHaveBeenCalledWith({ files: [UPLOAD] });
 });
 
+test('an attached file opens in the viewer', async () => {
+  const { services } = await renderForm();
+  await addFile(services);
+
+  await pressButton('scan.jpg');
+
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
+test('a removed file is not submitted', async () => {
+  const { services, onSubmit } = await renderForm();
+  await addFile(services);
+
+  await pressButton('Remove scan.jpg');
+  await pressButton('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith({ files: [] });
+});
+
 test('a cancelled picker uploads nothing', async () => {
   const { getRequestBodies } = await renderForm();
 
