@@ -1,5 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const moment = require('moment-timezone');
+const { createClub } = require('./accounts');
 
 /** Creates a free ranking draft that starts in 30 days. `values` override the request's fields. */
 const createTournament = (organizer, club, values = {}) => {
@@ -38,4 +39,29 @@ const addGuestEntries = async (organizer, tournament, names, values = {}) => {
   return entries;
 };
 
-module.exports = { addGuestEntries, createTournament, publishTournament, registerAthlete };
+/** Returns a `link` for `captureScreen` to the seeded tournament with this name. */
+const buildDemoTournamentLink =
+  (name, suffix = '') =>
+  async account => {
+    const { items } = await account.get(`/clubs/${account.club.id}/tournaments?search=${name}`);
+    return `/tournaments/${items[0].id}${suffix}`;
+  };
+
+/** Returns the `login` and `link` for `captureScreen` of a tournament without any content. */
+const buildEmptyTournamentOptions = suffix => ({
+  login: async () => {
+    const { club, organizer } = await createClub();
+    return { ...organizer, club };
+  },
+  link: async account =>
+    `/tournaments/${(await publishTournament(account, account.club)).id}${suffix}`,
+});
+
+module.exports = {
+  addGuestEntries,
+  buildDemoTournamentLink,
+  buildEmptyTournamentOptions,
+  createTournament,
+  publishTournament,
+  registerAthlete,
+};

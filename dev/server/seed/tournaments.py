@@ -123,7 +123,7 @@ def _seed_spring_cup(demo: DemoClub, adults: list[Entrant], guests: list[Entrant
         demo,
         "Spring Cup",
         _get_saturday(demo, 8),
-        description="Our open one-day match, with medals in every division and lunch in the clubhouse.",
+        description="Our open one-day match, with medals in every division. Lunch is included.",
         divisions=DIVISIONS,
         fee_cents=2500,
         capacity=len(entrants) + 1,

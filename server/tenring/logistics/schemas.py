@@ -37,7 +37,6 @@ class LogisticsItemSchema(BaseSchema):
 
 class LogisticsChecklistSchema(BaseSchema):
     tournament_name = fields.String(attribute="tournament.name", required=True)
-    start_date = fields.Date(attribute="tournament.start_date", required=True)
     is_organizer = fields.Boolean(required=True)
     items = fields.List(fields.Nested(LogisticsItemSchema), required=True)
 

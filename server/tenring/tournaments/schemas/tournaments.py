@@ -110,7 +110,6 @@ class TournamentSchema(TournamentSummarySchema):
     description = fields.String(required=True)
     stream_url = fields.String(required=True, allow_none=True)
     has_scores = fields.Boolean(required=True)
-    schedule_published_at = Instant(required=True, allow_none=True)
     officers = fields.List(fields.Nested(PersonSchema), required=True)
     is_organizer = fields.Boolean(required=True)
     is_official = fields.Boolean(required=True)

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useGetStandingsQuery } from '../../../../api';
+import { StatStrip, Text } from '../../../../components';
+import { formatDay, formatTime, toDate } from '../../../../utils/dates';
+import { useCurrentClub } from '../../../clubs/hooks';
+import useLiveRefetch from '../../../live/useLiveRefetch';
+import { getLaneNumber } from '../../labels';
+import { isUpcoming } from '../../status';
+
+/**
+ * The relay, lane, start time and rank of a confirmed entry, as far as they are known.
+ *
+ * @param {{entry: import('../../../../api/generated/types').Registration}} props
+ */
+const EntryFigures = ({ entry, tournament }) => {
+  const { t } = useTranslation('tournaments');
+  const { timezone } = useCurrentClub();
+  const standingsQuery = useGetStandingsQuery(
+    { tournamentId: tournament.id },
+    { skip: !tournament.hasScores },
+  );
+  useLiveRefetch(standingsQuery, tournament.id);
+  const standing = standingsQuery.currentData?.rows.find(row => row.userId === entry.user.id);
+  const { assignment, division } = entry;
+
+  const stats = [
+    assignment && { label: t('entry.relay'), value: assignment.relayNumber },
+    assignment && {
+      label: t('entry.lane'),
+      value: getLaneNumber(assignment.laneName) ?? assignment.laneName,
+    },
+    assignment && {
+      label: formatDay(toDate(assignment.start, timezone), timezone),
+      value: formatTime(assignment.start, timezone),
+    },
+    standing?.rank && { label: t('entry.rank'), value: standing.rank, color: 'accentText' },
+    !assignment &&
+      division &&
+      standing?.divisionRank && { label: division, value: standing.divisionRank },
+  ].filter(Boolean);
+
+  if (stats.length > 0) {
+    return <StatStrip stats={stats} />;
+  }
+  return isUpcoming(tournament) ? (
+    <Text variant="bodySmall" color="textMuted">
+      {t('entry.noLaneYet')}
+    </Text>
+  ) : null;
+};
+
+export default EntryFigures;

@@ -1,0 +1,1 @@
+export const PARTICIPANT_ROLES = ['organizer', 'coach', 'athlete', 'seller'];

@@ -1,0 +1,12 @@
+/** Names what withdrawing does to the entry's money, as a key of `withdrawal.outcomes`. */
+export const getWithdrawalOutcome = ({ payment }, { registrationDeadline }, now) => {
+  const isBeforeDeadline = now < Date.parse(registrationDeadline);
+  switch (payment?.status) {
+    case 'captured':
+      return isBeforeDeadline ? 'refunded' : 'notRefunded';
+    case 'approved':
+      return isBeforeDeadline ? 'voided' : 'stillDue';
+    default:
+      return 'noPayment';
+  }
+};
