@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { useCurrentUser } from '../auth/hooks';
 import { selectActingAthleteId, selectCurrentOwnMembership } from './clubsSlice';
 
-const PARTICIPANT_ROLES = ['organizer', 'coach', 'athlete', 'seller'];
+export const PARTICIPANT_ROLES = ['organizer', 'coach', 'athlete', 'seller'];
 
 const selectMembership = state => selectCurrentOwnMembership(state)?.membership;
 
