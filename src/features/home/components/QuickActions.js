@@ -1,0 +1,30 @@
+import { useHasRole, useIsGuest, useManagedAthletes } from '../../clubs/hooks';
+import RouteTiles from './RouteTiles';
+
+const ACTION_COUNT = 3;
+
+/** The three most useful shortcuts for the user's roles. */
+const QuickActions = () => {
+  const isGuest = useIsGuest();
+  const isOrganizer = useHasRole('organizer');
+  const isCoach = useHasRole('coach');
+  const isSeller = useHasRole('seller');
+  const isAthlete = useHasRole('athlete');
+  const canBook = useManagedAthletes().length > 0;
+
+  const memberRoutes = [
+    isOrganizer && 'CheckInDesk',
+    isCoach && 'Training',
+    isSeller && 'SellerDashboard',
+    canBook && 'BookLane',
+    isAthlete && 'StartPractice',
+    canBook && 'RangePass',
+  ];
+  return (
+    <RouteTiles
+      routes={isGuest ? ['RangePass'] : memberRoutes.filter(Boolean).slice(0, ACTION_COUNT)}
+    />
+  );
+};
+
+export default QuickActions;
