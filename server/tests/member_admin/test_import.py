@@ -196,3 +196,13 @@ def test_import_statement_count_is_independent_of_row_count(client):
         return len(statements)
 
     assert count_statements(40) == count_statements(2)
+
+
+def test_dry_run_names_first_row_beyond_group_size_limit(client):
+    lines = [f"Member {index},Adults" for index in range(201)]
+
+    response = import_file(client, ClubFactory(), "\n".join(["Name,Group", *lines]), dryRun=True)
+
+    assert [(error["row"], error["code"]) for error in response.json["errors"]] == [
+        (202, "member_group_full")
+    ]

@@ -1,39 +1,21 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
 
 from tenring.clubs.guardians import list_guardian_ids
-from tenring.clubs.models import Role
-from tenring.clubs.permissions import find_membership
 from tests.member_admin.factories import ManagedMembershipFactory
+from tests.member_admin.invitations import get_birth_date, invite_person, issue_invitation_path
 from tests.notifications.queries import list_queued_mails
 from tests.support.factories import (
-    AthleteFactory,
     ClubFactory,
-    GroupFactory,
     GuardianLinkFactory,
     MembershipFactory,
     OrganizerFactory,
     UserFactory,
 )
-from tests.tournaments.factories import RegistrationFactory
 
 CREDENTIALS = {"email": "ida@example.org", "password": "a long password"}
-
-
-def get_birth_date(age):
-    return date(datetime.now(UTC).year - age, 1, 1)
-
-
-def invite_person(client, membership, **body):
-    organizer = OrganizerFactory(club=membership.club)
-    return client.post(f"/memberships/{membership.id}/invitations", json=body, user=organizer)
-
-
-def issue_invitation_path(client, membership):
-    token = invite_person(client, membership).json["url"].rpartition("/")[2]
-    return f"/profile-invitations/{token}"
 
 
 def invite_everyone(client, club):
@@ -160,70 +142,6 @@ def test_invitation_is_void_once_person_has_second_club(client):
     MembershipFactory(user=membership.user)
 
     assert client.post(f"{path}/sign-up", json=CREDENTIALS).status_code == 404
-
-
-def test_account_takes_membership_and_keeps_own_profile(client):
-    membership = ManagedMembershipFactory(roles=[Role.COACH], user__phone="123")
-    account = UserFactory(name="Own name")
-
-    response = client.post(f"{issue_invitation_path(client, membership)}/accept", user=account)
-
-    assert (response.json["roles"], membership.user_id) == (["coach"], account.id)
-    assert (account.name, account.phone) == ("Own name", "")
-
-
-def test_account_takes_entries_of_membership(client):
-    registration = RegistrationFactory(user__email=None)
-    membership = find_membership(registration.user_id, registration.tournament.club_id)
-    account = UserFactory()
-
-    client.post(f"{issue_invitation_path(client, membership)}/accept", user=account)
-
-    assert registration.user_id == account.id
-
-
-def test_member_who_joined_by_code_merges_with_imported_profile(client):
-    membership = ManagedMembershipFactory(roles=[Role.COACH], member_since=date(2011, 5, 1))
-    account = AthleteFactory(club=membership.club)
-    group = GroupFactory(club=membership.club, members=[account, membership.user])
-
-    response = client.post(f"{issue_invitation_path(client, membership)}/accept", user=account)
-
-    assert (response.json["roles"], response.json["memberSince"]) == (
-        ["athlete", "coach"],
-        "2011-05-01",
-    )
-    assert group.members == [account]
-
-
-def test_merge_refuses_two_entries_in_one_tournament(client):
-    registration = RegistrationFactory(user__email=None)
-    membership = find_membership(registration.user_id, registration.tournament.club_id)
-    account = RegistrationFactory(tournament=registration.tournament).user
-
-    response = client.post(f"{issue_invitation_path(client, membership)}/accept", user=account)
-
-    assert response.json["code"] == "profile_records_conflict"
-
-
-def test_parent_cannot_take_membership_of_child(client):
-    path = issue_invitation_path(
-        client, ManagedMembershipFactory(user__date_of_birth=get_birth_date(15))
-    )
-
-    response = client.post(f"{path}/accept", user=UserFactory())
-
-    assert response.json["code"] == "profile_birth_date_differs"
-
-
-def test_guardian_of_profile_needs_consent_of_claiming_account(client):
-    link = GuardianLinkFactory(athlete__email=None)
-    account = UserFactory(date_of_birth=link.athlete.date_of_birth)
-    path = issue_invitation_path(client, find_membership(link.athlete_id, link.club_id))
-
-    client.post(f"{path}/accept", user=account)
-
-    assert (link.athlete_id, link.approved_at) == (account.id, None)
 
 
 @pytest.mark.parametrize(("age", "is_approved"), [(12, True), (13, False)])

@@ -9,10 +9,11 @@ from tenring.bookings.models import BookingStatus
 from tenring.clubs.models import MembershipStatus
 from tenring.clubs.permissions import find_membership
 from tenring.clubs.service import list_organizer_ids
-from tenring.payments.ledger import append_entries, get_balance_cents
-from tenring.payments.models import BalanceEntry, BalanceEntryKind
+from tenring.payments.ledger import get_balance_cents
 from tests.bookings.factories import BookingFactory
+from tests.marketplace.factories import ProductFactory
 from tests.member_admin.factories import ManagedMembershipFactory, get_membership_path
+from tests.payments.factories import top_up_balance
 from tests.support.client import build_auth_headers
 from tests.support.factories import (
     AthleteFactory,
@@ -21,6 +22,7 @@ from tests.support.factories import (
     MembershipFactory,
     OrganizerFactory,
 )
+from tests.tournaments.factories import RegistrationFactory
 
 
 def update_membership(client, membership, **body):
@@ -31,10 +33,7 @@ def update_membership(client, membership, **body):
 
 def create_member_with_balance(amount_cents):
     membership = MembershipFactory()
-    account = {"club_id": membership.club_id, "user_id": membership.user_id}
-    append_entries(
-        [BalanceEntry(**account, kind=BalanceEntryKind.TOP_UP, amount_cents=amount_cents)]
-    )
+    top_up_balance(membership.club, membership.user, amount_cents)
     return membership
 
 
@@ -155,6 +154,22 @@ def test_leaving_cancels_future_bookings(client):
     client.delete(get_membership_path(booking.club, booking.user), user=booking.user)
 
     assert booking.status is BookingStatus.CANCELLED
+
+
+def test_leaving_withdraws_future_entries(client):
+    entry = RegistrationFactory()
+
+    client.delete(get_membership_path(entry.tournament.club, entry.user), user=entry.user)
+
+    assert entry.status == "withdrawn"
+
+
+def test_leaving_archives_listings(client):
+    product = ProductFactory()
+
+    client.delete(get_membership_path(product.club, product.seller), user=product.seller)
+
+    assert product.status == "archived"
 
 
 def test_leaving_names_remaining_balance(client):

@@ -1,5 +1,6 @@
 """Decides what an import would change, without writing."""
 
+from collections import Counter
 from dataclasses import dataclass, field
 from enum import StrEnum
 from uuid import UUID
@@ -14,6 +15,7 @@ from tenring.extensions import db
 from tenring.member_admin.imports.matching import Identity, match_identities
 from tenring.member_admin.imports.parsing import MemberRecord
 from tenring.member_admin.people import build_is_managed_condition, require_assignable_roles
+from tenring.training.groups.schemas import MAX_GROUP_SIZE
 
 MEMBERSHIP_FIELDS = ("member_since", "expires_on")
 PROFILE_FIELDS = ("date_of_birth", "phone", "emergency_contact_name", "emergency_contact_phone")
@@ -57,6 +59,7 @@ def plan_import(club_id: UUID, table: Table, records: list[MemberRecord]) -> lis
             plan.append(PlannedRow(record, group_to_join=record.group_name))
         else:
             plan.append(_plan_update(record, *members[index], group_rows))
+    _check_group_sizes(table, plan, group_rows)
     return plan
 
 
@@ -121,3 +124,21 @@ def _check_roles(table: Table, record: MemberRecord) -> None:
         require_assignable_roles(record.roles, has_login=False)
     except InvalidInputError as error:
         table.add_error(record.row, "roles", error)
+
+
+def _check_group_sizes(
+    table: Table, plan: list[PlannedRow], group_rows: set[tuple[UUID, str]]
+) -> None:
+    sizes = Counter(name for _, name in group_rows)
+    for row in plan:
+        if row.group_to_join is None:
+            continue
+        name = row.group_to_join.casefold()
+        sizes[name] += 1
+        if sizes[name] > MAX_GROUP_SIZE:
+            message = f"group has more than {MAX_GROUP_SIZE} members"
+            table.add_error(
+                row.record.row,
+                "group",
+                CellError("member_group_full", message, {"max": MAX_GROUP_SIZE}),
+            )

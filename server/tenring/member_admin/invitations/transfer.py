@@ -1,11 +1,11 @@
 """Moves the membership of a managed person, with the club's records of them, to an account."""
 
+from itertools import permutations
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Column, case, delete, exists, or_, select, update
+from sqlalchemy import Column, case, delete, func, or_, select, update
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import aliased
 
 from tenring.clubs.models import AthleteLink, GroupMember, Membership, MembershipStatus
 from tenring.clubs.permissions import find_membership
@@ -14,6 +14,7 @@ from tenring.core.errors import ConflictError
 from tenring.core.models import Base
 from tenring.eligibility.models import License
 from tenring.extensions import db
+from tenring.messaging.models import Thread
 from tenring.results.brackets.models import Match
 from tenring.tournaments.standings_version import invalidate_user_standings
 from tenring.users.models import User
@@ -23,7 +24,8 @@ def transfer_membership(membership: Membership, account: User) -> Membership:
     """Return the account's membership. The account's own profile does not change."""
     person_id = membership.user_id
     invalidate_user_standings(person_id)
-    _delete_duplicates(membership, account.id)
+    _delete_duplicates(person_id, account.id)
+    _delete_duplicate_links(membership, account.id)
     _require_new_link_approvals(membership)
 
     membership.contact_email = None
@@ -32,7 +34,14 @@ def transfer_membership(membership: Membership, account: User) -> Membership:
         membership = existing_membership
     db.session.flush()
 
-    _reassign_references(person_id, account.id)
+    try:
+        _reassign_direct_threads(person_id, account.id)
+        _reassign_references(person_id, account.id)
+    except IntegrityError:
+        raise ConflictError(
+            "profile_records_conflict",
+            f"records of user_id={person_id} duplicate those of user_id={account.id}",
+        ) from None
     db.session.execute(delete(User).where(User.id == person_id))
     db.session.refresh(membership)
     queue_membership_changed(membership.club_id, [account.id])
@@ -49,31 +58,41 @@ def _merge_memberships(source: Membership, target: Membership) -> None:
     db.session.delete(source)
 
 
-def _delete_duplicates(membership: Membership, account_id: UUID) -> None:
-    """Delete the person's license, group rows and links where the account has its own."""
-    person_id = membership.user_id
-    own_license, own_group_row, own_link = (
-        aliased(License),
-        aliased(GroupMember),
-        aliased(AthleteLink),
-    )
-    has_license = exists().where(own_license.user_id == account_id)
-    group_ids = select(own_group_row.group_id).where(own_group_row.user_id == account_id)
-    follower_ids = select(own_link.follower_id).filter_by(
-        club_id=membership.club_id, athlete_id=account_id
+def _delete_duplicates(person_id: UUID, account_id: UUID) -> None:
+    """Delete the person's license and group rows where the account has its own."""
+    if db.session.scalar(select(License.id).filter_by(user_id=account_id)):
+        db.session.execute(delete(License).filter_by(user_id=person_id))
+    group_ids = db.session.scalars(select(GroupMember.group_id).filter_by(user_id=account_id)).all()
+    db.session.execute(
+        delete(GroupMember).filter_by(user_id=person_id).where(GroupMember.group_id.in_(group_ids))
     )
 
-    db.session.execute(delete(License).where(License.user_id == person_id, has_license))
-    db.session.execute(
-        delete(GroupMember).where(
-            GroupMember.user_id == person_id, GroupMember.group_id.in_(group_ids)
+
+def _delete_duplicate_links(membership: Membership, account_id: UUID) -> None:
+    """Delete the person's links to the account and to the people whom it is linked to already."""
+    sides = (AthleteLink.athlete_id, AthleteLink.follower_id)
+    for own_side, other_side in permutations(sides):
+        linked_ids = db.session.scalars(
+            select(other_side).where(
+                AthleteLink.club_id == membership.club_id, own_side == account_id
+            )
         )
-    )
+        db.session.execute(
+            delete(AthleteLink).where(
+                own_side == membership.user_id, other_side.in_([account_id, *linked_ids])
+            )
+        )
+
+
+def _reassign_direct_threads(person_id: UUID, account_id: UUID) -> None:
+    """The parties of a thread are stored in the order of their ids."""
+    other_id = func.coalesce(func.nullif(Thread.first_user_id, person_id), Thread.second_user_id)
     db.session.execute(
-        delete(AthleteLink)
-        .where(AthleteLink.athlete_id == person_id)
-        .where(
-            or_(AthleteLink.follower_id == account_id, AthleteLink.follower_id.in_(follower_ids))
+        update(Thread)
+        .where(or_(Thread.first_user_id == person_id, Thread.second_user_id == person_id))
+        .values(
+            first_user_id=func.least(other_id, account_id),
+            second_user_id=func.greatest(other_id, account_id),
         )
     )
 
@@ -98,17 +117,9 @@ def _reassign_references(person_id: UUID, account_id: UUID) -> None:
             for column in table.columns
             if _references_user(column)
         }
-        if not values:
-            continue
-        try:
-            db.session.execute(
-                update(table).where(or_(*(column == person_id for column in values))).values(values)
-            )
-        except IntegrityError:
-            raise ConflictError(
-                "profile_records_conflict",
-                f"user_id={person_id} and user_id={account_id} conflict in table={table.name}",
-            ) from None
+        if values:
+            is_referenced = or_(*(column == person_id for column in values))
+            db.session.execute(update(table).where(is_referenced).values(values))
 
 
 def _references_user(column: Column[Any]) -> bool:
