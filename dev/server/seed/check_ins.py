@@ -6,16 +6,47 @@ from sqlalchemy.orm import joinedload
 from seed.club import DemoClub
 from tenring.bookings.models import Booking, BookingStatus, CheckIn
 from tenring.check_in.scope import build_range_scope
+from tenring.clubs.models import Membership, MembershipStatus
 from tenring.eligibility.gate import Activity, list_ineligibility_reasons
+from tenring.eligibility.models import SignatureMethod, WaiverSignature, WaiverTemplate
 from tenring.extensions import db
 from tenring.tournaments.models import Registration
+from tenring.users.models import User
 
 
 def seed_check_ins(demo: DemoClub, bookings: list[Booking]) -> None:
+    _record_guest_waivers(demo)
     check_ins = [*_build_booking_check_ins(demo, bookings), *_build_entrant_check_ins(demo)]
     # A person has one check-in per day.
     db.session.add_all({(row.user_id, row.day): row for row in check_ins}.values())
     db.session.flush()
+
+
+def _record_guest_waivers(demo: DemoClub) -> None:
+    """All visiting athletes but one have signed on paper at the desk."""
+    guests = db.session.scalars(
+        select(User)
+        .join(Membership)
+        .where(Membership.club_id == demo.club.id, Membership.status == MembershipStatus.GUEST)
+        .order_by(User.name)
+    ).all()
+    templates = db.session.scalars(
+        select(WaiverTemplate).filter_by(club_id=demo.club.id, is_required=True)
+    ).all()
+    db.session.add_all(
+        WaiverSignature(
+            template_id=template.id,
+            version=template.version,
+            user=guest,
+            signer=demo.organizer,
+            method=SignatureMethod.PAPER,
+            signed_name=guest.name,
+            signed_on=demo.club.today,
+            pdf_sha256=template.versions[0].file.sha256,
+        )
+        for template in templates
+        for guest in guests[:-1]
+    )
 
 
 def _build_booking_check_ins(demo: DemoClub, bookings: list[Booking]) -> list[CheckIn]:

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -25,16 +26,13 @@ class BookableSlot(Period):
     bookable_until: datetime
 
 
-@dataclass(frozen=True)
-class GridReservation(Period):
+class GridReservation(NamedTuple):
+    start: datetime
+    end: datetime
     kind: ReservationKind
     title: str | None
     # Set only for the athlete's own booking.
     booking_id: UUID | None
-
-    @property
-    def is_own(self) -> bool:
-        return self.booking_id is not None
 
 
 @dataclass(frozen=True)

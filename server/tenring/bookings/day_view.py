@@ -2,13 +2,14 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import date
+from datetime import UTC, date, datetime
 from uuid import UUID
 
 from sqlalchemy import select
 
 from tenring.bookings.models import Booking, BookingStatus, LaneReservation, ReservationKind
 from tenring.bookings.queries import build_day_filter, build_overlap_filter
+from tenring.bookings.rules import get_booking_deadline
 from tenring.clubs.models import Club
 from tenring.extensions import db
 from tenring.lanes.models import Lane
@@ -31,6 +32,11 @@ class DayEntry(Period):
 
 
 @dataclass(frozen=True)
+class DaySlot(Period):
+    is_bookable: bool
+
+
+@dataclass(frozen=True)
 class DayLane:
     lane: Lane
     entries: list[DayEntry]
@@ -38,7 +44,7 @@ class DayLane:
 
 @dataclass(frozen=True)
 class DayView:
-    slots: list[Period]
+    slots: list[DaySlot]
     lanes: list[DayLane]
     booking_count: int
     no_show_count: int
@@ -56,8 +62,10 @@ def get_day_view(club: Club, day: date) -> DayView:
 
     lanes = [DayLane(lane, entries_by_lane[lane.id]) for lane in list_lanes(club.id)]
     open_slots = list_slots(list_opening_periods(club.id), day, club.zone)
+    slots = sorted([*open_slots, *_list_closed_slots_in_use(day_period, open_slots, entries)])
+    bookable_slots = {slot for slot in open_slots if get_booking_deadline(slot) > datetime.now(UTC)}
     return DayView(
-        slots=sorted([*open_slots, *_list_closed_slots_in_use(day_period, open_slots, entries)]),
+        slots=[DaySlot(slot.start, slot.end, slot in bookable_slots) for slot in slots],
         lanes=lanes,
         booking_count=len(bookings),
         no_show_count=sum(entry.booking_status is BookingStatus.NO_SHOW for entry in bookings),

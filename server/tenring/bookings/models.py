@@ -147,7 +147,7 @@ class LaneBlock(Entity):
     reserved_through: Mapped[date]
 
     club: Mapped[Club] = relationship()
-    lanes: Mapped[list[Lane]] = relationship(secondary="blocked_lanes")
+    lanes: Mapped[list[Lane]] = relationship(secondary="blocked_lanes", order_by=Lane.created_at)
 
 
 class BlockedLane(Base):

@@ -1,6 +1,6 @@
 """SQL conditions and loader options that the modules of this package share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select
@@ -8,6 +8,9 @@ from sqlalchemy.orm import joinedload
 
 from tenring.bookings.models import Booking, BookingStatus, LaneReservation
 from tenring.lanes.periods import Period
+
+# A booking lies within two dates. The bound lets a day query use the index on `start`.
+MAX_BOOKING_DURATION = timedelta(days=2)
 
 InstantOperand = datetime | ColumnElement[datetime]
 
@@ -33,10 +36,11 @@ def build_upcoming_filter() -> ColumnElement[bool]:
 
 
 def build_day_filter(club_id: UUID, day: Period) -> ColumnElement[bool]:
-    """Match the active and no-show bookings that start within `day`."""
+    """Match the active and no-show bookings that overlap `day`."""
     return (
         (Booking.club_id == club_id)
-        & (Booking.start >= day.start)
+        & (Booking.start > day.start - MAX_BOOKING_DURATION)
+        & (Booking.end > day.start)
         & (Booking.start < day.end)
         & (build_active_filter() | (Booking.status == BookingStatus.NO_SHOW))
     )

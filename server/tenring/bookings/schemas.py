@@ -1,18 +1,24 @@
+from collections.abc import Iterable
+from functools import lru_cache
 from typing import Any
 
 from marshmallow import fields, post_load, validate
 
+from tenring.bookings.availability import GridReservation
 from tenring.bookings.cancellation import CancellationOutcome
 from tenring.bookings.listing import BookingScope
 from tenring.bookings.models import BookingStatus, CancellationReason, ReservationKind
 from tenring.bookings.reservations import BookingCancellationConsentSchema
 from tenring.core.pagination import PageQuerySchema, PageSchema
-from tenring.core.schemas import BaseSchema, CalendarDate, Instant, Text
+from tenring.core.schemas import BaseSchema, CalendarDate, Instant, Text, format_instant
 from tenring.eligibility.gate import IneligibilityReasonSchema
 from tenring.lanes.schemas import LaneSummarySchema, TimeOfDay
 from tenring.lanes.service import MAX_LANE_COUNT
 from tenring.payments.schemas import PaymentSummarySchema
 from tenring.users.schemas import PersonSchema
+
+# The reservations of a day share a few dozen start and end times.
+format_slot_boundary = lru_cache(maxsize=1024)(format_instant)
 
 
 class TimePeriodSchema(BaseSchema):
@@ -90,6 +96,20 @@ class GridReservationSchema(TimePeriodSchema):
     is_own = fields.Boolean(required=True)
     booking_id = fields.UUID(required=True, allow_none=True)
 
+    def dump(self, obj: Iterable[GridReservation], *, many: bool | None = True) -> Any:
+        """Dumping hundreds of reservations field by field would take a quarter of the request."""
+        return [
+            {
+                "start": format_slot_boundary(start),
+                "end": format_slot_boundary(end),
+                "kind": kind,
+                "title": title,
+                "isOwn": booking_id is not None,
+                "bookingId": booking_id,
+            }
+            for start, end, kind, title, booking_id in obj
+        ]
+
 
 class GridLaneSchema(BaseSchema):
     id = fields.UUID(attribute="lane.id", required=True)
@@ -125,8 +145,12 @@ class RangeDayLaneSchema(GridLaneSchema):
     entries = fields.Nested(RangeDayEntrySchema, many=True, required=True)
 
 
+class RangeDaySlotSchema(TimePeriodSchema):
+    is_bookable = fields.Boolean(required=True)
+
+
 class RangeDaySchema(BaseSchema):
-    slots = fields.Nested(TimePeriodSchema, many=True, required=True)
+    slots = fields.Nested(RangeDaySlotSchema, many=True, required=True)
     lanes = fields.Nested(RangeDayLaneSchema, many=True, required=True)
     booking_count = fields.Integer(required=True)
     no_show_count = fields.Integer(required=True)

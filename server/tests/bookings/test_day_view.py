@@ -47,6 +47,13 @@ def test_slots_cover_relay_outside_opening_hours(client, lane, organizer):
     slots = client.get(build_path(lane), user=organizer).json["slots"]
 
     assert [slot["start"][11:16] for slot in slots] == ["10:00", "10:30", "18:00", "18:30"]
+    assert [slot["isBookable"] for slot in slots] == [False, False, True, True]
+
+
+def test_booking_across_midnight_is_listed_on_second_day(client, lane, organizer):
+    BookingFactory(lane=lane, start="2027-03-01T23:30Z", end="2027-03-02T00:30Z")
+
+    assert client.get(build_path(lane), user=organizer).json["bookingCount"] == 1
 
 
 @pytest.mark.parametrize("user_factory", [AthleteFactory, CoachFactory])

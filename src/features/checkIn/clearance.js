@@ -1,6 +1,6 @@
 // A `clearance` is a `Clearance` of the API: what a person shoots today and what they lack.
 import i18n from '../../i18n';
-import { formatTime, formatTimeRange } from '../../utils/dates';
+import { formatDateTime, formatTime, formatTimeRange, getToday, toDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
 /** The `{label, tone, icon}` of the person's status. */
@@ -18,8 +18,13 @@ export const describeStatus = ({ checkedInAt, reasons, duePayments }, timezone) 
   return { label: i18n.t('checkIn:status.cleared'), tone: 'success', icon: 'check-circle' };
 };
 
+const formatStart = (start, timezone) =>
+  toDate(start, timezone) === getToday(timezone)
+    ? formatTime(start, timezone)
+    : formatDateTime(start, timezone);
+
 const describeAssignment = ({ relayNumber, start, laneName }, timezone) =>
-  joinDetails(i18n.t('checkIn:relay', { relayNumber }), formatTime(start, timezone), laneName);
+  joinDetails(i18n.t('checkIn:relay', { relayNumber }), formatStart(start, timezone), laneName);
 
 /** Today's entries and bookings as `{key, icon, title, detail, screen, params}`. */
 export const listActivities = ({ entries, bookings }, timezone) => [

@@ -5,6 +5,7 @@ import { formatDateTime, formatTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { getPersonName } from '../../../utils/people';
 import { useCurrentClub, useHasRole, useManagedAthletes } from '../../clubs/hooks';
+import PermissionBanner from '../../notifications/components/PermissionBanner';
 import PaymentBadge from '../../payments/components/PaymentBadge';
 import BookingHero from './BookingHero';
 import BookingStatusBadge from './BookingStatusBadge';
@@ -36,6 +37,7 @@ const BookingDetails = ({ booking }) => {
           })}
         />
       )}
+      {isUpcoming && isManaged && <PermissionBanner />}
       {booking.cancellationReason && (
         <Banner
           tone="warning"

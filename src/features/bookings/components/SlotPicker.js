@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ChipBar, Gutter } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import EligibilityNotice from '../../waivers/components/EligibilityNotice';
@@ -16,9 +16,10 @@ const SlotPicker = ({ lanes, rows, athleteId, initialSelection, distance, onDist
   const [draft, setDraft] = useState(initialSelection);
   const [submitBooking, isSubmitting] = useSubmitBooking(athleteId);
   const initialLane = lanes.find(lane => lane.id === initialSelection?.laneId);
-  const filter = filterByDistance(
-    lanes,
-    distance === undefined ? initialLane?.distanceMeters : distance,
+  const preferredDistance = distance === undefined ? initialLane?.distanceMeters : distance;
+  const filter = useMemo(
+    () => filterByDistance(lanes, preferredDistance),
+    [lanes, preferredDistance],
   );
   const selection = resolveSelection(draft, filter.lanes, rows);
   const waiverReasons = lanes[0].ineligibilityReasons.filter(isWaiverReason);

@@ -7,7 +7,7 @@ import PinnedContent from './PinnedContent';
 // Cells have a fixed size, so their text grows less than other text.
 const MAX_FONT_SCALE = 1.3;
 const VARIANTS = {
-  free: { background: 'surface', border: 'border', text: 'text', weight: 'bold' },
+  free: { background: 'surface', border: 'track', text: 'text', weight: 'bold' },
   vacant: { background: 'transparent', border: 'border', text: 'textMuted' },
   selected: { background: 'accent', text: 'onAccent' },
   unavailable: { background: 'surfaceMuted', text: 'textMuted', detail: 'accentText' },

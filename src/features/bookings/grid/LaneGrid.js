@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import LaneHeader, { LANE_HEADER_HEIGHT } from './LaneHeader';
@@ -23,6 +23,7 @@ const createScrollTracker = axis => {
  * are mounted. `renderLane(lane)` returns `GridCell`s, and `header` scrolls away above the names.
  */
 const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => {
+  const listRef = useRef(null);
   const [horizontalScroll] = useState(() => createScrollTracker('x'));
   const [verticalScroll] = useState(() => createScrollTracker('y'));
   const [gridHeight, setGridHeight] = useState(0);
@@ -38,6 +39,13 @@ const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => 
     }),
     [verticalScroll, headerHeight, gridHeight],
   );
+
+  // `initialScrollIndex` would leave the earlier lanes blank in a list too short to scroll.
+  useEffect(() => {
+    if (lanesWidth > 0 && initialLaneIndex > 0) {
+      listRef.current.scrollToIndex({ index: initialLaneIndex, animated: false });
+    }
+  }, [lanesWidth, initialLaneIndex]);
 
   return (
     <ViewportContext value={viewport}>
@@ -57,6 +65,7 @@ const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => 
         <View style={styles.body}>
           <TimeAxis rows={rows} />
           <Animated.FlatList
+            ref={listRef}
             horizontal
             data={lanes}
             renderItem={({ item }) => <View style={columnSize}>{renderLane(item)}</View>}
@@ -65,7 +74,6 @@ const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => 
               length: columnWidth,
               offset: columnWidth * index,
             })}
-            initialScrollIndex={initialLaneIndex}
             initialNumToRender={5}
             maxToRenderPerBatch={3}
             windowSize={5}

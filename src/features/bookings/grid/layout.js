@@ -1,4 +1,4 @@
-// A "period" is `{startMs, endMs}`. A "row" is the period of one slot with its position.
+// A "period" is `{startMs, endMs}`. A "row" is one `slot` with its period and position.
 import { formatTime } from '../../../utils/dates';
 
 export const CELL_HEIGHT = 46;
@@ -22,7 +22,7 @@ export const buildRows = (slots, timezone) => {
     const previousRow = rows.at(-1);
     const gap = previousRow?.endMs === period.startMs ? CELL_GAP : CLOSED_GAP;
     const top = previousRow ? previousRow.top + CELL_HEIGHT + gap : 0;
-    rows.push({ ...period, top, label: formatTime(slot.start, timezone) });
+    rows.push({ ...period, slot, top, label: formatTime(slot.start, timezone) });
   });
   return rows;
 };

@@ -72,7 +72,9 @@ const DeskList = ({ tournamentId }) => {
           athleteCount > 0 &&
           !search && <DeskSummary athleteCount={athleteCount} checkedInCount={checkedInCount} />
         }
-        renderItem={({ item }) => <DeskRow clearance={item} tournamentId={tournamentId} />}
+        renderItem={({ item }) => (
+          <DeskRow key={item.person.id} clearance={item} tournamentId={tournamentId} />
+        )}
         emptyState={
           athleteCount > 0 ? (
             <EmptyState icon="account-search" title={t('states.noMatches')} />

@@ -1,6 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Badge, Button, CARD_PADDING, IconButton, ListRow } from '../../../components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  CARD_PADDING,
+  Column,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+  Text,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { getPersonName } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
@@ -18,9 +29,7 @@ const DeskRow = ({ clearance, tournamentId }) => {
     tournamentId,
   );
   const name = getPersonName(clearance.person);
-  const activityLines = listActivities(clearance, timezone).map(({ title, detail }) =>
-    joinDetails(title, detail),
-  );
+  const activities = listActivities(clearance, timezone);
 
   const undoButton = (
     <IconButton
@@ -46,23 +55,30 @@ const DeskRow = ({ clearance, tournamentId }) => {
       <ListRow
         leading={<Avatar person={clearance.person} />}
         title={name}
-        subtitle={activityLines.join('\n') || t('walkIn')}
         trailing={clearance.checkedInAt ? undoButton : checkInButton}
       >
         <Badge {...describeStatus(clearance, timezone)} style={styles.status} />
       </ListRow>
-      {!clearance.isCleared && (
-        <View style={styles.missingItems}>
-          <MissingItems clearance={clearance} />
-        </View>
-      )}
+      <Column gap="xs" style={styles.details}>
+        {activities.map(({ key, icon, title, detail }) => (
+          <Row key={key} gap="sm">
+            <Icon name={icon} size={14} color="textMuted" />
+            <Text variant="caption" color="textMuted" style={styles.activity}>
+              {joinDetails(title, detail)}
+            </Text>
+          </Row>
+        ))}
+        {!clearance.isCleared && <MissingItems clearance={clearance} style={styles.missingItems} />}
+      </Column>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
-  missingItems: { paddingHorizontal: CARD_PADDING, paddingBottom: spacing.md },
+  status: { alignSelf: 'flex-start', marginTop: 2 },
+  details: { paddingHorizontal: CARD_PADDING, paddingBottom: spacing.md },
+  activity: { flex: 1 },
+  missingItems: { marginTop: spacing.xs },
 });
 
 export default DeskRow;

@@ -13,7 +13,7 @@ const DayLane = ({ lane, rows, onOpenEntry, onOpenSlot }) => {
   const entries = [...lane.entries].sort((first, second) => isNoShow(first) - isNoShow(second));
 
   const renderFreeCell = row =>
-    lane.isActive && row.endMs > Date.now() ? (
+    lane.isActive && row.slot.isBookable ? (
       <GridCell
         key={row.startMs}
         variant="vacant"

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListLanesQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import LaneForm from '../components/LaneForm';
 import { suggestLaneName } from '../laneNames';
