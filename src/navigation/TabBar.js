@@ -48,7 +48,7 @@ const createStyles = ({ colors }) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    tab: { flexGrow: 1, alignItems: 'center', gap: 2, minWidth: 60, paddingTop: spacing.sm },
+    tab: { flexGrow: 1, alignItems: 'center', gap: 2, minWidth: '19%', paddingTop: spacing.sm },
     indicator: { width: 18, height: 3, borderRadius: radius.pill },
     selectedIndicator: { backgroundColor: colors.accent },
   });

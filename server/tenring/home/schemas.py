@@ -27,18 +27,19 @@ class ClubSetupSchema(BaseSchema):
     has_tournament = fields.Boolean(required=True)
 
 
-class LiveTournamentSchema(BaseSchema):
+class HomeReferenceSchema(BaseSchema):
     id = fields.UUID(required=True)
     name = fields.String(required=True)
 
 
 class HomeSchema(BaseSchema):
     pending_waivers = fields.List(fields.Nested(AthleteWaiverSchema), required=True)
-    live_tournaments = fields.List(fields.Nested(LiveTournamentSchema), required=True)
+    live_tournaments = fields.List(fields.Nested(HomeReferenceSchema), required=True)
     bookings = fields.List(fields.Nested(BookingSchema), required=True)
     entries = fields.List(fields.Nested(UpcomingEntrySchema), required=True)
     assignments = fields.List(fields.Nested(DrillAssignmentSchema), required=True)
     followed_athletes = fields.List(fields.Nested(PersonSchema), required=True)
+    coached_groups = fields.List(fields.Nested(HomeReferenceSchema), required=True)
     open_work = fields.Nested(OpenWorkSchema, required=True)
     setup = fields.Nested(ClubSetupSchema, required=True, allow_none=True)
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from tenring.bookings.listing import list_upcoming_bookings
 from tenring.bookings.models import Booking
 from tenring.clubs.guardians import list_dependent_ids
-from tenring.clubs.models import Membership, Role
+from tenring.clubs.models import Group, Membership, Role
 from tenring.eligibility.waivers.status import AthleteWaiver, list_pending_waivers
 from tenring.extensions import db
 from tenring.home.open_work import OpenWork, get_open_work
@@ -25,6 +25,7 @@ from tenring.users.models import User
 
 MAX_LIVE_TOURNAMENT_COUNT = 2
 MAX_UPCOMING_COUNT = 3
+MAX_GROUP_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -35,6 +36,7 @@ class Home:
     entries: list[RegistrationView]
     assignments: Sequence[DrillAssignment]
     followed_athletes: Sequence[User]
+    coached_groups: Sequence[Group]
     open_work: OpenWork
     setup: ClubSetup | None
 
@@ -57,10 +59,11 @@ def get_home(membership: Membership) -> Home:
     return Home(
         pending_waivers=_list_waivers_to_sign(membership, dependent_ids),
         live_tournaments=list_running_tournaments(membership, MAX_LIVE_TOURNAMENT_COUNT),
-        bookings=list_upcoming_bookings(club.id, family_ids, MAX_UPCOMING_COUNT),
+        bookings=list_upcoming_bookings(club.id, family_ids, limit=len(family_ids)),
         entries=list_upcoming_entries(club, family_ids | followed_ids, MAX_UPCOMING_COUNT),
         assignments=list_open_assignments(club.id, family_ids)[:MAX_UPCOMING_COUNT],
         followed_athletes=_list_users(followed_ids) if followed_ids else [],
+        coached_groups=_list_coached_groups(membership) if membership.has_role(Role.COACH) else [],
         open_work=get_open_work(membership),
         setup=get_club_setup(membership) if is_club_organizer(membership) else None,
     )
@@ -81,6 +84,11 @@ def get_club_overview(membership: Membership) -> ClubOverview:
 def _list_waivers_to_sign(membership: Membership, dependent_ids: set[UUID]) -> list[AthleteWaiver]:
     own_ids = {membership.user_id} if membership.has_role(Role.ATHLETE) else set()
     return list_pending_waivers(membership.club, own_ids | dependent_ids)
+
+
+def _list_coached_groups(coach: Membership) -> Sequence[Group]:
+    statement = select(Group).where(Group.club_id == coach.club_id, Group.coach_id == coach.user_id)
+    return db.session.scalars(statement.order_by(Group.name).limit(MAX_GROUP_COUNT)).all()
 
 
 def _list_users(user_ids: set[UUID]) -> Sequence[User]:

@@ -9,6 +9,7 @@ from tests.support.factories import (
     AthleteLinkFactory,
     ClubFactory,
     FollowerFactory,
+    GroupFactory,
     GuardianLinkFactory,
     GuestFactory,
     OrganizerFactory,
@@ -82,6 +83,15 @@ def test_home_lists_visible_running_tournaments(client, user_factory, expected_c
     home = fetch_home(client, club, user_factory(club=club))
 
     assert len(home["liveTournaments"]) == expected_count
+
+
+def test_home_lists_only_own_groups_of_coach(client):
+    group = GroupFactory(name="Juniors")
+    GroupFactory(club=group.club)
+
+    home = fetch_home(client, group.club, group.coach)
+
+    assert [coached_group["name"] for coached_group in home["coachedGroups"]] == ["Juniors"]
 
 
 def test_home_reports_completed_setup_steps_to_organizer(client):

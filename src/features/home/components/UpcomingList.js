@@ -9,7 +9,10 @@ import UpcomingEntryRow from './UpcomingEntryRow';
 const UpcomingList = ({ home: { bookings, entries, assignments } }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const isEmpty = bookings.length + entries.length + assignments.length === 0;
+  const openEntries = entries.filter(
+    ({ assignment }) => !assignment || Date.parse(assignment.end) > Date.now(),
+  );
+  const isEmpty = bookings.length + openEntries.length + assignments.length === 0;
   const openBookings = () => navigation.navigate('Lanes');
 
   return (
@@ -24,7 +27,7 @@ const UpcomingList = ({ home: { bookings, entries, assignments } }) => {
         {bookings.map(booking => (
           <BookingRow key={booking.id} booking={booking} />
         ))}
-        {entries.map(entry => (
+        {openEntries.map(entry => (
           <UpcomingEntryRow key={entry.id} entry={entry} />
         ))}
         {assignments.map(assignment => (

@@ -6,6 +6,7 @@ import { formatRoles } from '../../members/roles';
 import ClubFigures from '../components/ClubFigures';
 import ManageSection from '../components/ManageSection';
 import MemberSection from '../components/MemberSection';
+import MembershipCard from '../components/MembershipCard';
 import OpenWorkList from '../components/OpenWorkList';
 
 const ClubScreen = ({ navigation }) => {
@@ -31,11 +32,11 @@ const ClubScreen = ({ navigation }) => {
     >
       <QueryView
         query={overviewQuery}
-        skeleton={<Skeleton cardHeights={isOrganizer ? [70, 190] : []} rowCount={4} />}
+        skeleton={<Skeleton cardHeights={isOrganizer ? [70, 190] : [110]} rowCount={4} />}
       >
         {overview => (
           <>
-            {isOrganizer && <ClubFigures />}
+            {isOrganizer ? <ClubFigures /> : <MembershipCard />}
             <OpenWorkList openWork={overview.openWork} />
             <ManageSection />
             <MemberSection overview={overview} />

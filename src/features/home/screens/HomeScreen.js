@@ -4,6 +4,7 @@ import useLiveEvent from '../../../services/useLiveEvent';
 import { useCurrentClub } from '../../clubs/hooks';
 import LiveCard from '../../live/components/LiveCard';
 import SyncBanner from '../../sync/components/SyncBanner';
+import CoachedGroups from '../components/CoachedGroups';
 import FollowedAthletes from '../components/FollowedAthletes';
 import HomeHeader from '../components/HomeHeader';
 import OpenWorkList from '../components/OpenWorkList';
@@ -32,6 +33,7 @@ const HomeScreen = () => {
             ))}
             <QuickActions />
             <OpenWorkList openWork={home.openWork} hasLargeTitle />
+            <CoachedGroups groups={home.coachedGroups} />
             <UpcomingList home={home} />
           </>
         )}

@@ -10,6 +10,7 @@ const EMPTY_HOME = {
   entries: [],
   assignments: [],
   followedAthletes: [],
+  coachedGroups: [],
   openWork: { checklists: [] },
   setup: null,
 };
