@@ -19,3 +19,9 @@ captureScreen('CertificationTypes', {
   login: async () => (await createClub()).organizer,
   link: '/certification-types',
 });
+captureScreen('Home', {
+  name: 'ClubSwitcher',
+  login: 'athlete',
+  link: '/',
+  prepare: (page, t, account) => pressButton(page, account.club.name),
+});

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, OptionSheet } from '../../../components';
+import { spacing } from '../../../theme';
 
 /** A button that shows `text`, by default the chosen option, and opens the options in a sheet. */
 const FilterMenu = ({ title, text, options, value, onChange }) => {
@@ -14,6 +16,7 @@ const FilterMenu = ({ title, text, options, value, onChange }) => {
         label={label}
         aria-label={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
+        style={styles.button}
       />
       {isOpen && (
         <OptionSheet
@@ -27,5 +30,9 @@ const FilterMenu = ({ title, text, options, value, onChange }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  button: { gap: spacing.xs, paddingHorizontal: spacing.md },
+});
 
 export default FilterMenu;

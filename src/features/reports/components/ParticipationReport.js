@@ -8,6 +8,9 @@ import RateRow from './RateRow';
 import ReportList from './ReportList';
 import TournamentStarts from './TournamentStarts';
 
+// Most weeks have no tournament, and a row of zeros would hide those that do.
+const formatStartCount = count => (count > 0 ? formatNumber(count) : '');
+
 const ParticipationReport = ({ params }) => {
   const { t } = useTranslation('reports');
   const reportQuery = useGetParticipationReportQuery(params);
@@ -24,7 +27,11 @@ const ParticipationReport = ({ params }) => {
           { label: t('participation.members'), value: formatNumber(rows.length) },
         ]}
       >
-        <BarChart label={t('participation.starts')} data={toChartData(chart)} />
+        <BarChart
+          label={t('participation.starts')}
+          data={toChartData(chart)}
+          formatValue={formatStartCount}
+        />
       </ChartCard>
       <TournamentStarts tournaments={tournaments} />
       {rows.length > 0 && <SectionHeader title={t('athletes')} />}

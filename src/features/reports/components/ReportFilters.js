@@ -56,14 +56,6 @@ const ReportFilters = ({ filters, hasDiscipline, hasSource, onChange }) => {
           onChange={groupId => onChange({ groupId })}
         />
       )}
-      {hasSource && (
-        <FilterMenu
-          title={t('filters.source')}
-          options={SOURCES.map(value => ({ value, label: t(`sources.${value}`) }))}
-          value={filters.source}
-          onChange={source => onChange({ source })}
-        />
-      )}
       {hasDiscipline && (
         <FilterMenu
           title={t('form.discipline')}
@@ -76,6 +68,14 @@ const ReportFilters = ({ filters, hasDiscipline, hasSource, onChange }) => {
           ]}
           value={filters.discipline}
           onChange={discipline => onChange({ discipline })}
+        />
+      )}
+      {hasSource && (
+        <FilterMenu
+          title={t('filters.source')}
+          options={SOURCES.map(value => ({ value, label: t(`sources.${value}`) }))}
+          value={filters.source}
+          onChange={source => onChange({ source })}
         />
       )}
       {isEditingPeriod && (
