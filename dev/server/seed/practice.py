@@ -22,11 +22,11 @@ def seed_practice(demo: DemoClub) -> None:
     _add_sessions(demo, demo.athlete, AIR_PISTOL, [574.0, 579.5, 577.0, 584.0], age_days=6)
     *_, previous_session, best_session = _add_sessions(demo, demo.athlete, AIR_RIFLE, RISING_TOTALS)
     best_session.notes = "Lowered the butt plate by 2 mm. The hold settled much sooner."
-    _add_sessions(demo, demo.adults[3], AIR_RIFLE, FALLING_TOTALS)
+    _add_sessions(demo, demo.adults[5], AIR_RIFLE, FALLING_TOTALS)
     for athlete, level in (
         (demo.adults[1], 628),
         (demo.adults[2], 626),
-        (demo.adults[5], 620),
+        (demo.adults[3], 625),
         (demo.adults[7], 616),
         (demo.junior, 604),
         (demo.juniors[1], 588),

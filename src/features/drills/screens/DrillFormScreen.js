@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetDrillQuery } from '../../../api';
-import { QueryView, Screen } from '../../../components';
+import { QueryScreen } from '../../../components';
 import DrillForm from '../components/DrillForm';
 
 const DrillFormScreen = ({ route }) => {
@@ -8,12 +8,12 @@ const DrillFormScreen = ({ route }) => {
   const drillId = route.params?.drillId;
   const query = useGetDrillQuery({ drillId }, { skip: !drillId });
 
-  return drillId && !query.currentData ? (
-    <Screen title={t('form.editTitle')}>
-      <QueryView query={query} />
-    </Screen>
+  return drillId ? (
+    <QueryScreen query={query} title={t('form.editTitle')}>
+      {({ drill }) => <DrillForm drill={drill} />}
+    </QueryScreen>
   ) : (
-    <DrillForm drill={query.currentData?.drill} />
+    <DrillForm />
   );
 };
 

@@ -1,4 +1,4 @@
-import { QueryView, Screen, Skeleton } from '../../../components';
+import { QueryScreen, Screen, Skeleton } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
 import { useDiscipline } from '../../disciplines/hooks';
 import { usePracticeSessionQuery } from '../hooks';
@@ -13,19 +13,21 @@ const SessionLoader = ({ sessionId, title, isOwnerOnly, children }) => {
   const query = usePracticeSessionQuery(sessionId);
   const discipline = useDiscipline(query.currentData?.session.discipline);
 
-  if (discipline) {
-    const detail = { ...query.currentData, discipline, query };
-    const isAllowed = !isOwnerOnly || detail.session.userId === user.id;
-    return isAllowed ? children(detail) : <SessionSummary {...detail} />;
-  }
-
   const skeleton = <Skeleton cardHeights={[200, 70, 130, 180]} rowCount={0} />;
+
+  const renderScreen = data => {
+    if (!discipline) {
+      return <Screen title={title}>{skeleton}</Screen>;
+    }
+    const detail = { ...data, discipline, query };
+    const isAllowed = !isOwnerOnly || data.session.userId === user.id;
+    return isAllowed ? children(detail) : <SessionSummary {...detail} />;
+  };
+
   return (
-    <Screen title={title}>
-      <QueryView query={query} skeleton={skeleton} isScrollable={false}>
-        {() => skeleton}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={query} title={title} skeleton={skeleton}>
+      {renderScreen}
+    </QueryScreen>
   );
 };
 

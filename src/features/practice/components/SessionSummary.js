@@ -60,6 +60,7 @@ const SessionSummary = ({ session, discipline, laneName, feedback, query }) => {
               points={points}
               isOwnSession={isOwnSession}
             />
+            {feedback.length > 0 && <FeedbackList feedback={feedback} />}
             {session.series.length > 0 && (
               <SessionFigures session={session} discipline={discipline} />
             )}
@@ -78,7 +79,6 @@ const SessionSummary = ({ session, discipline, laneName, feedback, query }) => {
                 <Text selectable>{session.notes}</Text>
               </Card>
             )}
-            {feedback.length > 0 && <FeedbackList feedback={feedback} />}
           </>
         )}
       </QueryView>

@@ -6,18 +6,15 @@ import TargetFace from './TargetFace';
 
 // The plot zooms to the group. The rest of its radius always shows the colour of the target card.
 const BLACK_FRACTION = 0.72;
-const GROUP_MARGIN = 1.15;
-const SMALLEST_SHOWN_RING = 8;
+const EDGE_RINGS = [8, 7, 6, 5, 4, 3, 2, 1];
 const HOLE_RADIUS = 4.5;
 
 /** A round plot of where `shots` hit. */
 const ShotPlot = ({ face, shots, size, hasRingNumbers }) => {
   const { t } = useTranslation('practice');
   const blackRadius = (size / 2) * BLACK_FRACTION;
-  const shownRadiusMm = Math.max(
-    getRingRadius(face, SMALLEST_SHOWN_RING),
-    ...shots.map(shot => getRadius(shot) * GROUP_MARGIN),
-  );
+  const groupRadiusMm = Math.max(...shots.map(getRadius));
+  const edgeRing = EDGE_RINGS.find(ring => getRingRadius(face, ring) >= groupRadiusMm) ?? 1;
   return (
     <View
       accessible
@@ -29,7 +26,7 @@ const ShotPlot = ({ face, shots, size, hasRingNumbers }) => {
         face={face}
         width={size}
         height={size}
-        scale={blackRadius / Math.min(shownRadiusMm, getRingRadius(face, 1))}
+        scale={blackRadius / getRingRadius(face, edgeRing)}
         shots={shots}
         holeRadius={HOLE_RADIUS}
         maxBlackRadius={blackRadius}

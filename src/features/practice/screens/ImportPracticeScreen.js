@@ -4,12 +4,12 @@ import { useDispatch } from 'react-redux';
 import { usePreviewPracticeImportMutation } from '../../../api';
 import {
   Banner,
+  EmptyState,
   Screen,
   ScrollContent,
   SelectField,
   StepperField,
   SubmitButton,
-  Text,
   useApiForm,
   useToast,
 } from '../../../components';
@@ -76,10 +76,16 @@ const ImportPracticeScreen = ({ navigation }) => {
   return (
     <Screen
       title={t('import.title')}
-      footer={<SubmitButton form={form} label={t('import.submit')} disabled={!canImport} />}
+      footer={canImport && <SubmitButton form={form} label={t('import.submit')} />}
     >
       <ScrollContent>
-        {!canImport && <Text color="textMuted">{t('import.instructions')}</Text>}
+        {!importFile.file && (
+          <EmptyState
+            icon="bullseye-arrow"
+            title={t('import.sources')}
+            message={t('import.instructions')}
+          />
+        )}
         <ImportFileCard importFile={importFile} hasIgnoredColumnNotice={false} />
         {importFile.isValid && preview.isImported && (
           <Banner

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetRosterQuery } from '../../../api';
-import { BottomBar, Button, EmptyState, QueryList, SectionHeader } from '../../../components';
+import {
+  BottomBar,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  QueryList,
+  Row,
+  SectionHeader,
+} from '../../../components';
+import { useCurrentUser } from '../../auth/hooks';
 import SyncBanner from '../../sync/components/SyncBanner';
 import useQueuedRollCalls from '../useQueuedRollCalls';
 import AttentionList from './AttentionList';
@@ -11,6 +21,7 @@ import RosterAthleteRow from './RosterAthleteRow';
 const GroupRoster = ({ groupId }) => {
   const { t } = useTranslation('roster');
   const navigation = useNavigation();
+  const user = useCurrentUser();
   const rosterQuery = useGetRosterQuery({ groupId });
   const queuedRollCalls = useQueuedRollCalls(groupId, rosterQuery);
   const roster = rosterQuery.currentData;
@@ -52,11 +63,22 @@ const GroupRoster = ({ groupId }) => {
       />
       {hasAthletes && (
         <BottomBar>
-          <Button
-            icon="clipboard-check-outline"
-            label={t('rollCall.take')}
-            onPress={() => navigation.navigate('RollCall', { groupId })}
-          />
+          <Row gap="sm">
+            {roster.group.coachId === user.id && (
+              <IconButton
+                icon="message-outline"
+                label={t('group.sendMessage')}
+                onPress={() => navigation.navigate('NewMessage', { groupId })}
+              />
+            )}
+            <Column flex={1}>
+              <Button
+                icon="clipboard-check-outline"
+                label={t('rollCall.take')}
+                onPress={() => navigation.navigate('RollCall', { groupId })}
+              />
+            </Column>
+          </Row>
         </BottomBar>
       )}
     </>

@@ -6,12 +6,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDeleteRollCallMutation, useGetRollCallQuery } from '../../../api';
 import { selectClockOffsetMs } from '../../../api/connectionSlice';
 import {
-  Button,
-  Card,
   DateField,
   IconButton,
   Screen,
-  StatStrip,
   SubmitButton,
   useAction,
   useApiForm,
@@ -23,9 +20,10 @@ import { formatDate, getToday } from '../../../utils/dates';
 import { buildMessage, yup } from '../../../utils/validation';
 import { useCurrentClub } from '../../clubs/hooks';
 import { enqueueSyncItem } from '../../sync/syncQueue';
-import { ATTENDANCE_STATUSES, collectStatuses, countStatus } from '../attendance';
+import { collectStatuses } from '../attendance';
 import useQueuedRollCalls from '../useQueuedRollCalls';
 import RollCallRow from './RollCallRow';
+import RollCallTally from './RollCallTally';
 
 const buildSchema = today =>
   yup.object({
@@ -103,25 +101,11 @@ const RollCallForm = ({ roster, initialDate }) => {
   const header = (
     <>
       <DateField control={control} name="date" label={t('practice:date')} maxDate={today} />
-      <Card>
-        <StatStrip
-          stats={ATTENDANCE_STATUSES.map(status => ({
-            label: t(`statuses.${status}`),
-            value: countStatus(statuses, status),
-          }))}
-        />
-        <Button
-          variant="secondary"
-          icon="check-all"
-          label={
-            Object.keys(statuses).length === countStatus(statuses, 'present')
-              ? t('rollCall.allPresent')
-              : t('rollCall.restPresent')
-          }
-          disabled={unmarkedAthletes.length === 0}
-          onPress={() => markAthletes(unmarkedAthletes, 'present')}
-        />
-      </Card>
+      <RollCallTally
+        statuses={statuses}
+        isComplete={unmarkedAthletes.length === 0}
+        onMarkPresent={() => markAthletes(unmarkedAthletes, 'present')}
+      />
     </>
   );
 

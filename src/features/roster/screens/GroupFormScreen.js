@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useGetRosterQuery } from '../../../api';
+import { QueryScreen } from '../../../components';
 import GroupForm from '../components/GroupForm';
-import RosterLoader from '../components/RosterLoader';
 
 const GroupFormScreen = ({ route }) => {
   const { t } = useTranslation('roster');
   const groupId = route.params?.groupId;
+  const query = useGetRosterQuery({ groupId }, { skip: !groupId });
+
   return groupId ? (
-    <RosterLoader groupId={groupId} title={t('group.edit')}>
+    <QueryScreen query={query} title={t('group.edit')}>
       {roster => <GroupForm roster={roster} />}
-    </RosterLoader>
+    </QueryScreen>
   ) : (
     <GroupForm />
   );

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useGetRosterQuery } from '../../../api';
+import { QueryScreen } from '../../../components';
 import RollCallForm from '../components/RollCallForm';
-import RosterLoader from '../components/RosterLoader';
 
 const RollCallScreen = ({ route }) => {
   const { t } = useTranslation('roster');
   const { groupId, date } = route.params;
+  const query = useGetRosterQuery({ groupId });
+
   return (
-    <RosterLoader groupId={groupId} title={t('rollCall.title')}>
+    <QueryScreen query={query} title={t('rollCall.title')}>
       {roster => <RollCallForm roster={roster} initialDate={date} />}
-    </RosterLoader>
+    </QueryScreen>
   );
 };
 
