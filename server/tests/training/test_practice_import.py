@@ -43,6 +43,7 @@ def test_miss_at_origin_has_no_position(client, athlete):
         ("3,1,10.25,0,0", "Score", "cell_not_shot_score"),
         ("3,1,9*,0,0", "Score", "cell_not_shot_score"),
         ("3,1,,0,0", "Score", "cell_required"),
+        ("3,1,9,2,", "y", "cell_required"),
         ("3,1,9,left,0", "x", "cell_not_number"),
         ("3,1,9,0,5000", "y", "cell_not_position"),
     ],

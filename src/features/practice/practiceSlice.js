@@ -1,5 +1,6 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../api';
+import { selectUser } from '../auth/authSlice';
 import { selectFailedItems, selectPendingItems } from '../sync/syncQueueSlice';
 
 const MAX_SENT_WRITE_COUNT = 5;
@@ -56,9 +57,10 @@ export const selectQueuedItems = createSelector(
 
 /** The writes of localWrites.js. Of two for one session, the later one is newer. */
 export const selectLocalWrites = createSelector(
-  [state => state.practice.sentWrites, selectQueuedItems],
-  (sentWrites, items) => [
-    ...sentWrites,
+  [state => state.practice.sentWrites, selectQueuedItems, selectUser],
+  (sentWrites, items, user) => [
+    // A response can arrive after its user has signed out.
+    ...sentWrites.filter(({ session }) => session === null || session.userId === user?.id),
     ...items.map(({ args }) => ({
       sessionId: args.sessionId,
       session: args.body ?? null,

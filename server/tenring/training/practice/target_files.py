@@ -57,7 +57,11 @@ def _get_position_keys(table: Table) -> tuple[str, str]:
 
 def _parse_shot(table: Table, row: Row, position_keys: tuple[str, str]) -> dict[str, Any] | None:
     score = table.parse_cell(row, "score", _parse_score, is_required=True)
-    x, y = (table.parse_cell(row, key, _parse_coordinate) for key in position_keys)
+    has_coordinate = any(table.get_text(row, key) for key in position_keys)
+    x, y = (
+        table.parse_cell(row, key, _parse_coordinate, is_required=has_coordinate)
+        for key in position_keys
+    )
     if score is None:
         return None
     score_tenths, has_mark = score
