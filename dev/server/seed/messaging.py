@@ -22,7 +22,7 @@ from tenring.tournaments.models import Tournament
 from tenring.training.models import PracticeSession, PracticeStatus
 from tenring.users.models import User
 
-# The sender, the message's age in hours, and its text.
+# The sender, the hours before the most recent 20:00, and the text.
 Line = tuple[User, float, str]
 
 
@@ -37,14 +37,22 @@ def seed_messaging(demo: DemoClub) -> None:
 def _seed_announcements(demo: DemoClub) -> None:
     organizer = demo.organizer
     club_lines = [
-        (organizer, 288, "Version 3 of the range safety rules is out. Please sign it in the app."),
-        (organizer, 120, "Lanes 1 to 6 have new electronic targets. Thanks to all who helped!"),
-        (organizer, 5, "The compressor is serviced on Monday, so fill your cylinders before then."),
+        (
+            organizer,
+            290.3,
+            "Version 3 of the range safety rules is out. Please sign it in the app.",
+        ),
+        (organizer, 121.6, "Lanes 1 to 6 have new electronic targets. Thanks to all who helped!"),
+        (
+            organizer,
+            5.4,
+            "The compressor is serviced on Monday, so fill your cylinders before then.",
+        ),
     ]
     _add_thread(demo, club_lines, unread_count=1, kind=ThreadKind.CLUB)
     tournament_lines = [
         (organizer, 50, "The relays are published. Check your lane under Schedule."),
-        (organizer, 20, "Equipment control opens one hour before your relay. Good shooting!"),
+        (organizer, 10.2, "Equipment control opens one hour before your relay. Good shooting!"),
     ]
     tournament = _get_tournament("Winter Open")
     _add_thread(demo, tournament_lines, kind=ThreadKind.TOURNAMENT, tournament=tournament)
@@ -86,17 +94,18 @@ def _seed_direct_threads(demo: DemoClub) -> None:
     message.practice_session_id = db.session.scalar(
         select(PracticeSession.id)
         .filter_by(user_id=demo.athlete.id, status=PracticeStatus.FINISHED)
+        .where(PracticeSession.date <= message.created_at.date())
         .order_by(PracticeSession.date.desc())
     )
     junior_lines = [
-        (demo.coach, 49, "Leo, your jacket is getting tight. Try the club’s size 44 next time."),
-        (demo.junior, 48, "Will do. Can I borrow it for matches too?"),
-        (demo.guardian, 47, "Thanks, Daniel. We’ll come ten minutes early for the fitting."),
+        (demo.coach, 51.2, "Leo, your jacket is getting tight. Try the club’s size 44 next time."),
+        (demo.junior, 50.6, "Will do. Can I borrow it for matches too?"),
+        (demo.guardian, 49.9, "Thanks, Daniel. We’ll come ten minutes early for the fitting."),
     ]
     _add_direct_thread(demo, junior_lines)
     license_lines = [
-        (demo.athlete, 70, "My new license card is still in the post. Can I train meanwhile?"),
-        (demo.organizer, 69, "Of course, on the open lanes. Upload it when it arrives."),
+        (demo.athlete, 74.7, "My new license card is still in the post. Can I train meanwhile?"),
+        (demo.organizer, 73.9, "Of course, on the open lanes. Upload it when it arrives."),
     ]
     _add_direct_thread(demo, license_lines)
 
@@ -114,7 +123,7 @@ def _seed_report(demo: DemoClub) -> None:
         author=author,
         message_id=message.id,
         reason=ReportReason.SPAM,
-        note="He sent this to half of the squad.",
+        note="Half of the squad got this too.",
         content=message.body,
         created_at=datetime.now(UTC) - timedelta(hours=22),
     )
@@ -139,7 +148,7 @@ def _add_thread(
             sequence=sequence,
             sender=sender,
             body=body,
-            created_at=datetime.now(UTC) - timedelta(hours=age_hours),
+            created_at=_get_last_evening(demo) - timedelta(hours=age_hours),
         )
         for sequence, (sender, age_hours, body) in enumerate(lines, start=1)
     ]
@@ -163,6 +172,11 @@ def _attach_invitation(
     for athlete in [*accepted_athletes, *declined_athletes]:
         answer = InviteAnswer.ACCEPTED if athlete in accepted_athletes else InviteAnswer.DECLINED
         db.session.add(InviteResponse(message_id=message.id, user_id=athlete.id, answer=answer))
+
+
+def _get_last_evening(demo: DemoClub) -> datetime:
+    evening = demo.club.get_day_start(demo.club.today) + timedelta(hours=20)
+    return evening if evening <= datetime.now(UTC) else evening - timedelta(days=1)
 
 
 def _get_tournament(name: str) -> Tournament:

@@ -36,11 +36,16 @@ class WaiverTemplate(Entity):
     is_required: Mapped[bool] = mapped_column(default=True)
     # Null when a signature stays valid until the next version.
     valid_months: Mapped[int | None]
+    # An archived waiver is not asked for; organizers still see its signatures.
     archived_at: Mapped[datetime | None]
 
     club: Mapped[Club] = relationship()
     # Newest first.
     versions: Mapped[list["WaiverVersion"]] = relationship(order_by="WaiverVersion.version.desc()")
+
+    @property
+    def is_archived(self) -> bool:
+        return self.archived_at is not None
 
     @property
     def current_file(self) -> Upload:

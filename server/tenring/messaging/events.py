@@ -2,13 +2,13 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 
 from tenring.core.events import queue_user_event
 from tenring.extensions import db
 from tenring.messaging.blocks import list_blocker_ids
 from tenring.messaging.models import Message, MessageKind, Thread, ThreadKind, ThreadState
-from tenring.notifications.models import NotificationCategory
+from tenring.notifications.models import InboxEntry, Notification, NotificationCategory
 from tenring.notifications.service import send_notification
 
 NOTIFICATION_INTERVAL_MINUTES = 60
@@ -38,11 +38,28 @@ def publish_message(message: Message, participant_ids: set[UUID]) -> None:
             recipient_ids - {message.sender_id, *muted_ids},
             kind,
             category=NotificationCategory.MESSAGES,
-            link=f"threads/{thread.id}",
+            link=_build_link(thread),
             club_id=thread.club_id,
             sender=message.sender.name,
             thread=thread.name,
         )
+
+
+def mark_notifications_read(thread: Thread, user_id: UUID) -> None:
+    """Mark the inbox entries about `thread` as read, once the thread itself is read."""
+    db.session.execute(
+        update(InboxEntry)
+        .where(
+            InboxEntry.user_id == user_id,
+            ~InboxEntry.is_read,
+            InboxEntry.notification.has(Notification.link == _build_link(thread)),
+        )
+        .values(is_read=True)
+    )
+
+
+def _build_link(thread: Thread) -> str:
+    return f"threads/{thread.id}"
 
 
 def _find_notification_kind(message: Message) -> str | None:

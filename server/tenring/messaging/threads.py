@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -12,11 +13,11 @@ from tenring.extensions import db
 from tenring.messaging.models import Thread, ThreadKind, ThreadState
 from tenring.tournaments.models import Tournament, TournamentStatus
 
-MAX_TOURNAMENT_AUDIENCES = 5
+RECENT_TOURNAMENT_DAYS = 14
 
 
 def list_audiences(actor: Membership) -> list[dict[str, Any]]:
-    """List the member's groups and, for an organizer, the club and its latest tournaments."""
+    """List the member's groups and, for an organizer, the club and its current tournaments."""
     audiences = [
         _build_audience(ThreadKind.GROUP, group.id, group.name) for group in _list_groups(actor)
     ]
@@ -24,9 +25,12 @@ def list_audiences(actor: Membership) -> list[dict[str, Any]]:
         return audiences
     tournaments = db.session.execute(
         select(Tournament.id, Tournament.name)
-        .where(Tournament.club_id == actor.club_id, Tournament.status != TournamentStatus.DRAFT)
-        .order_by(func.abs(Tournament.start_date - actor.club.today))
-        .limit(MAX_TOURNAMENT_AUDIENCES)
+        .where(
+            Tournament.club_id == actor.club_id,
+            Tournament.status != TournamentStatus.DRAFT,
+            Tournament.end_date >= actor.club.today - timedelta(days=RECENT_TOURNAMENT_DAYS),
+        )
+        .order_by(Tournament.start_date)
     )
     return [
         _build_audience(ThreadKind.CLUB, actor.club_id, actor.club.name),

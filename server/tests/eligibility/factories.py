@@ -27,6 +27,9 @@ class WaiverTemplateFactory(BaseFactory):
     class Meta:
         model = WaiverTemplate
 
+    class Params:
+        is_archived = factory.Trait(archived_at=datetime(2020, 1, 1, tzinfo=UTC))
+
     club = factory.SubFactory(ClubFactory)
     title = "Range safety rules"
     version = 1

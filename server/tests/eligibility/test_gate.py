@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import date
 
 import pytest
 
@@ -45,9 +45,7 @@ def test_require_eligibility_names_unsigned_waiver():
     ]
 
 
-@pytest.mark.parametrize(
-    "values", [{"is_required": False}, {"archived_at": datetime(2027, 1, 1, tzinfo=UTC)}]
-)
+@pytest.mark.parametrize("values", [{"is_required": False}, {"is_archived": True}])
 def test_optional_or_archived_waiver_is_not_needed(values):
     club = WaiverTemplateFactory(**values).club
 

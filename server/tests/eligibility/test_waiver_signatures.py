@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import date
 from uuid import uuid4
 
 import pytest
@@ -159,7 +159,7 @@ def test_member_of_another_club_cannot_sign(client):
 
 
 def test_archived_waiver_cannot_be_signed(client):
-    template = WaiverTemplateFactory(archived_at=datetime.now(UTC))
+    template = WaiverTemplateFactory(is_archived=True)
 
     assert sign_waiver(client, template, AthleteFactory(club=template.club)).status_code == 404
 

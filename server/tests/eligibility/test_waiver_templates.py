@@ -21,7 +21,6 @@ TEMPLATE_REQUESTS = [
     ("GET", "/waiver-templates/{id}"),
     ("GET", "/waiver-templates/{id}/athletes?isSigned=true"),
     ("PATCH", "/waiver-templates/{id}"),
-    ("DELETE", "/waiver-templates/{id}"),
 ]
 
 
@@ -96,15 +95,23 @@ def test_changing_settings_keeps_version(client):
     assert (template.title, template.valid_months, template.version) == ("House rules", None, 1)
 
 
-def test_archived_template_keeps_signed_records(client):
-    signature = WaiverSignatureFactory()
-    club = signature.template.club
-    organizer = OrganizerFactory(club=club)
+@pytest.mark.parametrize(("is_archived", "expected_count"), [(True, 0), (False, 1)])
+def test_athlete_sees_template_unless_archived(client, is_archived, expected_count):
+    template = WaiverTemplateFactory(is_archived=not is_archived)
+    organizer, athlete = OrganizerFactory(club=template.club), AthleteFactory(club=template.club)
 
-    client.delete(f"/waiver-templates/{signature.template_id}", user=organizer)
+    client.patch(
+        f"/waiver-templates/{template.id}", json={"isArchived": is_archived}, user=organizer
+    )
 
-    assert client.get(f"/clubs/{club.id}/waiver-templates", user=organizer).json == []
-    assert client.get(f"/waiver-signatures/{signature.id}", user=organizer).status_code == 200
+    waivers = client.get(f"/clubs/{template.club_id}/waivers", user=athlete).json
+    assert len(waivers) == expected_count
+
+
+def test_archived_template_still_lists_signatures(client):
+    signature = WaiverSignatureFactory(template__is_archived=True, user__name="Ana")
+
+    assert list_athletes(client, signature.template, "isSigned=true") == [("Ana", "signed")]
 
 
 def test_coverage_counts_each_active_athlete_once(client):

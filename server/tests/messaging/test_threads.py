@@ -121,6 +121,18 @@ def test_read_position_never_moves_back(client, club, group_thread, athlete):
     assert get_unread_count(client, club, athlete) == 1
 
 
+def test_reading_thread_marks_only_its_notifications_read(
+    client, club, group_thread, coach, athlete
+):
+    send_message(client, group_thread, coach)
+    send_message(client, DirectThreadFactory(club=club, users=[coach, athlete]), coach)
+
+    mark_read(client, group_thread, athlete, 1)
+
+    entries = client.get("/notifications", user=athlete).json["items"]
+    assert [entry["title"] for entry in entries if not entry["isRead"]] == ["New message"]
+
+
 def test_future_messages_cannot_be_marked_read(client, club, group_thread, athlete):
     mark_read(client, group_thread, athlete, 1000)
 

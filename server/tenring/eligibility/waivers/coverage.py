@@ -30,8 +30,8 @@ def list_coverages(club: Club, *conditions: ColumnElement[bool]) -> list[WaiverC
     signed_count = athlete_count.where(_build_signed_filter(club.today))
     rows = db.session.execute(
         select(WaiverTemplate, athlete_count.scalar_subquery(), signed_count.scalar_subquery())
-        .where(WaiverTemplate.club_id == club.id, WaiverTemplate.archived_at.is_(None), *conditions)
-        .order_by(WaiverTemplate.created_at)
+        .where(WaiverTemplate.club_id == club.id, *conditions)
+        .order_by(WaiverTemplate.is_archived, WaiverTemplate.created_at)
     )
     return [WaiverCoverage(*row) for row in rows]
 
@@ -57,13 +57,9 @@ def fetch_athlete_page(
         )
     )
     page = fetch_page(statement, [User.name, User.id], cursor=cursor, limit=limit)
-    waivers = get_waivers_by_athlete(template.club_id, [athlete.id for athlete in page.items])
-    items = [
-        {"athlete": athlete, "waiver": waiver}
-        for athlete in page.items
-        for waiver in waivers[athlete.id]
-        if waiver.template is template
-    ]
+    athlete_ids = [athlete.id for athlete in page.items]
+    waivers = get_waivers_by_athlete(template.club_id, athlete_ids, template.id)
+    items = [{"athlete": athlete, "waiver": waivers[athlete.id][0]} for athlete in page.items]
     return Page(items, page.next_cursor)
 
 

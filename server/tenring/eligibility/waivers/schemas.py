@@ -14,6 +14,7 @@ MAX_VERSION = 1_000_000
 class WaiverTemplateUpdateSchema(BaseSchema):
     title = Text()
     is_required = fields.Boolean()
+    is_archived = fields.Boolean()
     valid_months = BoundedInteger(1, MAX_VALID_MONTHS, allow_none=True)
     file_id = fields.UUID(metadata={"description": "Another PDF becomes the next version."})
 
@@ -32,6 +33,7 @@ class WaiverTemplateSchema(BaseSchema):
     title = fields.String(required=True)
     version = fields.Integer(required=True)
     is_required = fields.Boolean(required=True)
+    is_archived = fields.Boolean(required=True)
     valid_months = fields.Integer(required=True, allow_none=True)
 
 

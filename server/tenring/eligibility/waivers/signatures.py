@@ -26,12 +26,11 @@ class SignatureInput:
 
 def get_athlete_waiver(template: WaiverTemplate, athlete_id: UUID) -> AthleteWaiver:
     require_not_archived(template)
-    waivers = get_waivers_by_athlete(template.club_id, [athlete_id])[athlete_id]
-    return next(waiver for waiver in waivers if waiver.template is template)
+    return get_waivers_by_athlete(template.club_id, [athlete_id], template.id)[athlete_id][0]
 
 
 def require_not_archived(template: WaiverTemplate) -> None:
-    if template.archived_at:
+    if template.is_archived:
         raise NotFoundError("not_found", f"template_id={template.id} is archived")
 
 

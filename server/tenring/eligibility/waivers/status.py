@@ -62,16 +62,19 @@ def add_months(day: date, month_count: int) -> date:
 
 
 def get_waivers_by_athlete(
-    club_id: UUID, athlete_ids: Collection[UUID]
+    club_id: UUID, athlete_ids: Collection[UUID], template_id: UUID | None = None
 ) -> dict[UUID, list[AthleteWaiver]]:
-    """Return every template that is not archived, oldest first, for each athlete."""
+    """Return for each athlete one template, or all that are not archived, oldest first."""
+    is_selected = (
+        WaiverTemplate.id == template_id if template_id else WaiverTemplate.archived_at.is_(None)
+    )
     is_relevant_signature = and_(
         WaiverSignature.template_id == WaiverTemplate.id, WaiverSignature.user_id.in_(athlete_ids)
     )
     rows = db.session.execute(
         select(WaiverTemplate, WaiverSignature)
         .outerjoin(WaiverSignature, is_relevant_signature)
-        .where(WaiverTemplate.club_id == club_id, WaiverTemplate.archived_at.is_(None))
+        .where(WaiverTemplate.club_id == club_id, is_selected)
         .order_by(
             WaiverTemplate.created_at,
             WaiverTemplate.id,

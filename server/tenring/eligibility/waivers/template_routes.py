@@ -21,7 +21,6 @@ from tenring.eligibility.waivers.schemas import (
     WaiverTemplateSchema,
     WaiverTemplateUpdateSchema,
 )
-from tenring.eligibility.waivers.signatures import require_not_archived
 from tenring.users.current import current_user
 
 blueprint = ApiBlueprint("waiver_templates", __name__)
@@ -61,23 +60,12 @@ def get_waiver_template(template_id: UUID) -> WaiverCoverage:
 @blueprint.arguments(WaiverTemplateUpdateSchema)
 @blueprint.response(200, WaiverTemplateSchema)
 def update_waiver_template(values: dict[str, Any], template_id: UUID) -> WaiverTemplate:
-    """Change a waiver's settings or publish its next version."""
+    """Change a waiver's settings, archive or restore it, or publish its next version."""
     club_id = get_entity(WaiverTemplate, template_id).club_id
     organizer = require_membership(current_user.id, club_id, Role.ORGANIZER)
     template = templates.update_template(organizer, template_id, **values)
     commit_and_publish()
     return template
-
-
-@blueprint.route("/waiver-templates/<uuid:template_id>", methods=["DELETE"])
-@login_required
-@blueprint.response(204)
-def archive_waiver_template(template_id: UUID) -> None:
-    """Archive a waiver. Its signatures stay on record."""
-    template = get_entity(WaiverTemplate, template_id)
-    require_membership(current_user.id, template.club_id, Role.ORGANIZER)
-    templates.archive_template(template)
-    commit_and_publish()
 
 
 @blueprint.route("/waiver-templates/<uuid:template_id>/athletes")
@@ -92,5 +80,4 @@ def list_waiver_athletes(query: dict[str, Any], template_id: UUID) -> Page:
 def _get_managed_template(template_id: UUID) -> WaiverTemplate:
     template = get_entity(WaiverTemplate, template_id)
     require_membership(current_user.id, template.club_id, Role.ORGANIZER)
-    require_not_archived(template)
     return template

@@ -9,6 +9,7 @@ from tenring.core.events import commit_and_publish
 from tenring.core.pagination import Page, PageQuerySchema
 from tenring.core.queries import get_entity
 from tenring.messaging import thread_views, threads
+from tenring.messaging.events import mark_notifications_read
 from tenring.messaging.models import Thread
 from tenring.messaging.participants import require_participant
 from tenring.messaging.schemas import (
@@ -74,7 +75,9 @@ def get_thread(thread_id: UUID) -> ThreadDetail:
     return thread_views.get_thread_detail(require_participant(current_user.id, thread), thread)
 
 
-@blueprint.route("/threads/<uuid:thread_id>/read", methods=["PUT"])
+@blueprint.route(
+    "/threads/<uuid:thread_id>/read", methods=["PUT"], tags=["threads", "notifications"]
+)
 @login_required
 @blueprint.arguments(ThreadReadSchema, as_kwargs=True)
 @blueprint.response(204)
@@ -83,6 +86,7 @@ def mark_thread_read(thread_id: UUID, sequence: int) -> None:
     thread = get_entity(Thread, thread_id)
     require_participant(current_user.id, thread)
     threads.mark_thread_read(thread, current_user.id, sequence)
+    mark_notifications_read(thread, current_user.id)
     commit_and_publish()
 
 

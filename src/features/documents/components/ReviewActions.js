@@ -30,7 +30,7 @@ const ReviewActions = ({ document: { id, kind, revision, status } }) => {
       {status !== 'rejected' && (
         <Button
           variant="secondary"
-          label={t('review.reject')}
+          label={status === 'verified' ? t('review.withdraw') : t('review.reject')}
           onPress={() => setIsRejecting(true)}
           style={styles.button}
         />

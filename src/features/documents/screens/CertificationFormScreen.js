@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetDocumentsQuery, useListCertificationTypesQuery } from '../../../api';
-import { EmptyState, Screen, ScrollContent } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { EmptyState, QueryScreen, Screen, ScrollContent } from '../../../components';
 import { useCurrentClub, useHasRole } from '../../clubs/hooks';
 import CertificationForm from '../components/CertificationForm';
 import { DOCUMENT_ICONS } from '../documents';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetDocumentsQuery } from '../../../api';
-import { EmptyState, Screen, Skeleton } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { EmptyState, QueryScreen, Screen, Skeleton } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import DocumentDetail from '../components/DocumentDetail';
 import { listDocuments } from '../documents';

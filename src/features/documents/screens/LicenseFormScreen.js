@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetDocumentsQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import LicenseForm from '../components/LicenseForm';
 

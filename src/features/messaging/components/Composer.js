@@ -23,6 +23,7 @@ const Composer = ({ threadId, attachment, onAttachmentChange }) => {
   const draft = useSelector(state => selectDraft(state, threadId));
   const [isChoosingTournament, setIsChoosingTournament] = useState(false);
   const body = draft.trim();
+  const canSend = Boolean(body || attachment.tournamentId || attachment.practiceSessionId);
 
   const sendDraft = () => {
     dispatch(submitMessage(threadId, { body, ...attachment }));
@@ -58,10 +59,10 @@ const Composer = ({ threadId, attachment, onAttachmentChange }) => {
           style={styles.input}
         />
         <IconButton
-          variant="primary"
+          variant={canSend ? 'primary' : 'secondary'}
           icon="send"
           label={t('composer.send')}
-          disabled={!(body || attachment.tournamentId || attachment.practiceSessionId)}
+          disabled={!canSend}
           onPress={sendDraft}
         />
       </Row>

@@ -3,10 +3,11 @@ import { Avatar, ListRow, QueryList, Sheet } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import AnswerBadge from './AnswerBadge';
 
-const InviteeSheet = ({ messageId, title, onClose }) => {
-  const inviteesQuery = useListInviteesInfiniteQuery({ messageId });
+/** @param {{message: import('../../../api/generated/types').Message}} props */
+const InviteeSheet = ({ message, onClose }) => {
+  const inviteesQuery = useListInviteesInfiniteQuery({ messageId: message.id });
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
+    <Sheet title={message.invitation.tournament.name} onClose={onClose} isFullHeight>
       <QueryList
         query={inviteesQuery}
         keyExtractor={({ athlete }) => athlete.id}

@@ -13,7 +13,15 @@ import MessageBubble from './MessageBubble';
 import PracticeCard from './PracticeCard';
 
 /** One item of `buildTimeline`. */
-const MessageItem = ({ message, date, isDayStart, isGroupStart, isGroupEnd, onOpenMenu }) => {
+const MessageItem = ({
+  message,
+  date,
+  isDayStart,
+  isGroupStart,
+  isGroupEnd,
+  onOpenMenu,
+  onShowAnswers,
+}) => {
   const { timezone } = useCurrentClub();
   const isOwn = useCurrentUser().id === message.sender.id;
   const { id, body, invitation, practiceSession, outboxEntry } = message;
@@ -43,6 +51,7 @@ const MessageItem = ({ message, date, isDayStart, isGroupStart, isGroupEnd, onOp
           key={id}
           messageId={id}
           invitation={invitation}
+          onShowAnswers={() => onShowAnswers(message)}
           onOpenMenu={openMenu}
           style={styles.attachment}
         />

@@ -9,6 +9,7 @@ import { useCurrentUser } from '../../auth/hooks';
 import { useCurrentClub } from '../../clubs/hooks';
 import { selectOutbox } from '../messagingSlice';
 import { buildTimeline, toOutgoingMessage } from '../timeline';
+import InviteeSheet from './InviteeSheet';
 import MessageItem from './MessageItem';
 import MessageMenu from './MessageMenu';
 
@@ -34,6 +35,7 @@ const MessageList = ({ threadId, query, emptyState }) => {
   const listRef = useRef(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const [menuMessage, setMenuMessage] = useState(null);
+  const [inviteMessage, setInviteMessage] = useState(null);
   const items = useTimeline(threadId, query.currentData);
   const newestMessage = items[0]?.message;
 
@@ -55,7 +57,9 @@ const MessageList = ({ threadId, query, emptyState }) => {
         data={items}
         keyExtractor={item => item.id}
         getItemType={item => item.message.kind}
-        renderItem={({ item }) => <MessageItem {...item} onOpenMenu={setMenuMessage} />}
+        renderItem={({ item }) => (
+          <MessageItem {...item} onOpenMenu={setMenuMessage} onShowAnswers={setInviteMessage} />
+        )}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         onScroll={event => setIsFollowing(event.nativeEvent.contentOffset.y < FOLLOW_DISTANCE)}
         maintainVisibleContentPosition={{ disabled: isFollowing }}
@@ -68,6 +72,9 @@ const MessageList = ({ threadId, query, emptyState }) => {
         contentContainerStyle={styles.content}
       />
       {menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />}
+      {inviteMessage && (
+        <InviteeSheet message={inviteMessage} onClose={() => setInviteMessage(null)} />
+      )}
     </>
   );
 };

@@ -7,12 +7,12 @@ import {
   Column,
   EmptyState,
   Gutter,
+  QueryScreen,
   QueryView,
   Screen,
   Skeleton,
   useBottomInset,
 } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
 import { spacing, useStyles } from '../../../theme';
 import { getPersonName } from '../../../utils/people';
 import Composer from '../components/Composer';

@@ -6,10 +6,12 @@ import { formatTemplateDetails } from '../waivers';
 const CoverageCard = ({ coverage: { template, athleteCount, signedCount }, onPress }) => {
   const { t } = useTranslation('waivers');
   const summary = t('templates.coverage', { signedCount, athleteCount });
+  const obligation = template.isRequired ? 'required' : 'optional';
+  const state = template.isArchived ? 'archived' : obligation;
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconTile icon="file-sign" />
+        <IconTile icon="file-sign" tone={template.isArchived ? 'neutral' : 'accent'} />
         <Column flex={1}>
           <Text variant="subheading">{template.title}</Text>
           <Text variant="caption" color="textMuted">
@@ -23,10 +25,7 @@ const CoverageCard = ({ coverage: { template, athleteCount, signedCount }, onPre
         <Text variant="bodySmall" weight="medium" isNumeric>
           {summary}
         </Text>
-        <Badge
-          tone={template.isRequired ? 'accent' : 'neutral'}
-          label={template.isRequired ? t('required') : t('optional')}
-        />
+        <Badge tone={state === 'required' ? 'accent' : 'neutral'} label={t(state)} />
       </Row>
     </Card>
   );

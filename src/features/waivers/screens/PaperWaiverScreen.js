@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetWaiverDocumentQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import PaperWaiverForm from '../components/PaperWaiverForm';
 
 const PaperWaiverScreen = ({ route }) => {

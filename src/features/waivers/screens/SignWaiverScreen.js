@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetWaiverDocumentQuery } from '../../../api';
-import { Skeleton } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen, Skeleton } from '../../../components';
 import { useActingAthlete } from '../../clubs/hooks';
 import SignatureForm from '../components/SignatureForm';
 import WaiverReader from '../components/WaiverReader';

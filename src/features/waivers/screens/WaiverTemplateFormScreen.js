@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetWaiverTemplateQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import WaiverTemplateForm from '../components/WaiverTemplateForm';
 
 const WaiverTemplateFormScreen = ({ route }) => {
