@@ -4,12 +4,13 @@ const { getBookingDate } = require('../support/range');
 const { captureScreen } = require('../support/screenshots');
 
 const createOrganizer = async () => (await createClub()).organizer;
+const getDayViewPath = ({ club }) => `/range?date=${getBookingDate(club)}`;
 
-captureScreen('Range', { login: 'organizer', link: '/range', hasStates: true });
+captureScreen('Range', { login: 'organizer', link: getDayViewPath, hasStates: true });
 captureScreen('Range', {
   name: 'Range-booking',
   login: 'organizer',
-  link: ({ club }) => `/range?date=${getBookingDate(club)}`,
+  link: getDayViewPath,
   prepare: page => pressButton(page, 'Lane 1, 17:00'),
 });
 captureScreen('Range', { name: 'Range-lanes', login: 'organizer', link: '/range?tab=lanes' });

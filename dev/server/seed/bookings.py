@@ -17,7 +17,7 @@ from tenring.payments.models import Payment, PaymentMethod, PaymentPurpose, Paym
 from tenring.payments.service import generate_transfer_reference
 from tenring.users.models import User
 
-PAST_DAY_COUNT = 35
+PAST_DAY_COUNT = 91
 FUTURE_DAY_COUNT = 7
 # Lane number and starting hour of the bookings that every coming evening has.
 EVENING_BOOKINGS = ((1, 17), (1, 19.5), (2, 20), (3, 17.5))
@@ -143,9 +143,10 @@ def _add_member_bookings(seeder: BookingSeeder, lanes: list[Lane], day_offset: i
     day = demo.club.today + timedelta(days=day_offset)
     is_past = day_offset < 0
     requests = [] if is_past else [(lanes[number - 1], hour) for number, hour in EVENING_BOOKINGS]
-    lane_count = 16 if day_offset in (0, 1) else random.randint(5, 10)
+    lane_count = 16 if day_offset in (0, 1) else random.randint(7, 12)
+    other_lanes = lanes if is_past else lanes[4:]
     requests += [
-        (lane, random.choice(STARTING_HOURS)) for lane in random.sample(lanes[4:], lane_count)
+        (lane, random.choice(STARTING_HOURS)) for lane in random.sample(other_lanes, lane_count)
     ]
     athletes = random.sample(demo.adults[1:], len(requests))
 

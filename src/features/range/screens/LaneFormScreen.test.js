@@ -23,7 +23,7 @@ const AFFECTED_BOOKING = {
 
 const replyToDeletion = ({ params }) =>
   params.cancelBookings
-    ? [204]
+    ? [204, '']
     : replyWithError(409, 'bookings_affected', { count: 1, bookings: [AFFECTED_BOOKING] })();
 
 const renderForm = params =>
