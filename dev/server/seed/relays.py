@@ -26,7 +26,6 @@ def list_relay_starts(demo: DemoClub) -> list[datetime]:
 
 
 def add_relays(tournament: Tournament, starts: list[datetime], entries: list[Registration]) -> None:
-    now = datetime.now(UTC)
     lanes = list_lanes(tournament.club.id)[RELAY_LANES]
     relays = [
         Relay(tournament=tournament, number=number, start=start, end=start + RELAY_DURATION)
@@ -35,7 +34,6 @@ def add_relays(tournament: Tournament, starts: list[datetime], entries: list[Reg
     for index, entry in enumerate(entries):
         relay_index, lane_index = divmod(index, len(lanes))
         relay = relays[relay_index]
-        entry.checked_in_at = relay.start - timedelta(minutes=30) if relay.start < now else None
         db.session.add(
             RelayAssignment(
                 relay=relay, lane=lanes[lane_index], lane_index=lane_index, registration=entry

@@ -1,4 +1,5 @@
 import i18n from '../../i18n';
+import { formatDate, formatTime, toDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
 const MINUTE_MS = 60_000;
@@ -24,6 +25,10 @@ export const formatRemainingTime = (deadline, now) => {
     ? i18n.t('tournaments:minutes', { minutes })
     : i18n.t('tournaments:hours', { hours: Math.floor(minutes / 60) });
 };
+
+/** "Sun 10 Jan, 09:47". Unlike "Tomorrow, 09:47", it reads correctly within a sentence. */
+export const formatDeadline = (instant, timezone) =>
+  `${formatDate(toDate(instant, timezone), 'weekdayDayMonth')}, ${formatTime(instant, timezone)}`;
 
 export const formatStartNumber = ({ startNumber }) =>
   startNumber && i18n.t('tournaments:entry.bib', { startNumber });

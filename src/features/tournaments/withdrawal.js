@@ -10,3 +10,8 @@ export const getWithdrawalOutcome = ({ payment }, { registrationDeadline }, now)
       return 'noPayment';
   }
 };
+
+/** Withdrawing from then on would remove a result, so officials record DNS or DNF instead. */
+export const hasAthleteStarted = ({ status, assignment }, tournament, now) =>
+  status === 'confirmed' &&
+  (assignment ? Date.parse(assignment.start) <= now : tournament.status === 'running');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChipField, DateField, TextField } from '../../../components';
+import { PARTICIPANT_ROLES } from '../../clubs/hooks';
 import MemberField from '../../members/components/MemberField';
-import { PARTICIPANT_ROLES } from '../../tournaments/roles';
 import { CATEGORIES } from '../checklist';
 
 /** The fields of an item that only organizers may change. */

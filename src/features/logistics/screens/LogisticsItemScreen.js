@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetLogisticsChecklistQuery } from '../../../api';
-import { EmptyState, Screen } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { EmptyState, QueryScreen, Screen } from '../../../components';
 import ItemForm from '../components/ItemForm';
 
 const LogisticsItemScreen = ({ route }) => {

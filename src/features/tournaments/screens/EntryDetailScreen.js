@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetRegistrationQuery, useGetTournamentQuery } from '../../../api';
-import { Screen, ScrollContent } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen, Screen, ScrollContent } from '../../../components';
 import EntryForm from '../components/entries/EntryForm';
 import EntrySummary from '../components/entries/EntrySummary';
 import { isActive } from '../status';

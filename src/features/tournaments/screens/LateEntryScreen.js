@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import LateEntryForm from '../components/entries/LateEntryForm';
 
 const LateEntryScreen = ({ route }) => {

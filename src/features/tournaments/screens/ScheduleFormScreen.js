@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery, useListLanesQuery } from '../../../api';
-import { EmptyState, Screen } from '../../../components';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { EmptyState, QueryScreen, Screen } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import { useDiscipline } from '../../disciplines/hooks';
 import ScheduleForm from '../components/schedule/ScheduleForm';

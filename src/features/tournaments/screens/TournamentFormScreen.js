@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery } from '../../../api';
-import QueryScreen from '../../../components/query/QueryScreen';
+import { QueryScreen } from '../../../components';
 import TournamentForm from '../components/editor/TournamentForm';
 
 const TournamentFormScreen = ({ route }) => {

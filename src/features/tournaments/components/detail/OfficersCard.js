@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSetTournamentOfficersMutation } from '../../../../api';
 import { Card, ListRow, useAction } from '../../../../components';
 import { getPersonName } from '../../../../utils/people';
+import { PARTICIPANT_ROLES } from '../../../clubs/hooks';
 import MemberSheet from '../../../members/components/MemberSheet';
-import { PARTICIPANT_ROLES } from '../../roles';
 
 /** @param {{tournament: import('../../../../api/generated/types').Tournament}} props */
 const OfficersCard = ({ tournament }) => {

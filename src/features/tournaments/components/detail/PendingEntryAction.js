@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAcceptRegistrationOfferMutation } from '../../../../api';
 import { Button, Text, useAction } from '../../../../components';
-import { formatDateTime } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/money';
 import { useCurrentClub } from '../../../clubs/hooks';
+import { formatDeadline } from '../../labels';
 
 /** @param {{entry: import('../../../../api/generated/types').Registration}} props */
 const PendingEntryAction = ({ entry }) => {
@@ -18,7 +18,7 @@ const PendingEntryAction = ({ entry }) => {
   );
   const openCheckout = () =>
     navigation.navigate('Checkout', { purpose: 'registration', referenceId: entry.id });
-  const deadline = formatDateTime(entry.expiresAt, club.timezone);
+  const deadline = formatDeadline(entry.expiresAt, club.timezone);
 
   return (
     <>

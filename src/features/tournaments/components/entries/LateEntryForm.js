@@ -15,10 +15,9 @@ import {
 } from '../../../../components';
 import { formatMoney } from '../../../../utils/money';
 import { buildNameSchema, yup } from '../../../../utils/validation';
-import { useCurrentClub } from '../../../clubs/hooks';
+import { PARTICIPANT_ROLES, useCurrentClub } from '../../../clubs/hooks';
 import MemberField from '../../../members/components/MemberField';
 import EligibilityNotice from '../../../waivers/components/EligibilityNotice';
-import { PARTICIPANT_ROLES } from '../../roles';
 import DivisionField, { buildDivisionSchema } from '../DivisionField';
 import HomeClubField from '../HomeClubField';
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Text } from '../../../../components';
-import { formatDateTime } from '../../../../utils/dates';
 import { useCurrentClub } from '../../../clubs/hooks';
-import { formatFee } from '../../labels';
+import { formatDeadline, formatFee } from '../../labels';
 
 /** @param {{tournament: import('../../../../api/generated/types').Tournament}} props */
 const RegistrationTerms = ({ tournament }) => {
@@ -30,7 +29,7 @@ const RegistrationTerms = ({ tournament }) => {
           icon="cash-refund"
           title={t('registration.refundTitle')}
           subtitle={t('registration.refundTerms', {
-            deadline: formatDateTime(tournament.registrationDeadline, club.timezone),
+            deadline: formatDeadline(tournament.registrationDeadline, club.timezone),
           })}
         />
       )}

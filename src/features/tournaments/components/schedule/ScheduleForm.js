@@ -5,7 +5,6 @@ import { useGenerateTournamentScheduleMutation } from '../../../../api';
 import {
   Banner,
   Card,
-  ChipField,
   FormScreen,
   SectionHeader,
   StatStrip,
@@ -15,6 +14,7 @@ import {
 } from '../../../../components';
 import useBookingCancellationConsent from '../../../bookings/useBookingCancellationConsent';
 import { useCurrentClub } from '../../../clubs/hooks';
+import LaneChoiceField from '../../../range/components/LaneChoiceField';
 import {
   buildScheduleDefaults,
   CHANGEOVER_RANGE_MINUTES,
@@ -73,14 +73,7 @@ const ScheduleForm = ({ title, tournament, discipline, lanes, mode }) => {
           <StatStrip stats={stats} />
         </Card>
       )}
-      <ChipField
-        isMultiple
-        control={control}
-        name="laneIds"
-        label={t('lanes')}
-        hint={t('lanesHint')}
-        options={lanes.map(lane => ({ value: lane.id, label: lane.name }))}
-      />
+      <LaneChoiceField control={control} name="laneIds" label={t('lanesToReserve')} lanes={lanes} />
       <StepperField
         control={control}
         name="durationMinutes"

@@ -1,1 +1,0 @@
-export const PARTICIPANT_ROLES = ['organizer', 'coach', 'athlete', 'seller'];
