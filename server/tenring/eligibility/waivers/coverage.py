@@ -31,7 +31,7 @@ def list_coverages(club: Club, *conditions: ColumnElement[bool]) -> list[WaiverC
     rows = db.session.execute(
         select(WaiverTemplate, athlete_count.scalar_subquery(), signed_count.scalar_subquery())
         .where(WaiverTemplate.club_id == club.id, *conditions)
-        .order_by(WaiverTemplate.is_archived, WaiverTemplate.created_at)
+        .order_by(WaiverTemplate.archived_at.nulls_first(), WaiverTemplate.created_at)
     )
     return [WaiverCoverage(*row) for row in rows]
 

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getListItems } from '../../../api/pagination';
 import { ScrollContent } from '../../../components';
@@ -13,8 +12,9 @@ import InviteeSheet from './InviteeSheet';
 import MessageItem from './MessageItem';
 import MessageMenu from './MessageMenu';
 
-// Within this distance of the newest message, the list follows new ones.
-const FOLLOW_DISTANCE = 80;
+// A new message moves the list only for a reader who is within 80 points of the newest one.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const INITIAL_ITEM_COUNT = 16;
 
 const useTimeline = (threadId, history) => {
   const user = useCurrentUser();
@@ -33,36 +33,32 @@ const useTimeline = (threadId, history) => {
 const MessageList = ({ threadId, query, emptyState }) => {
   const { colors } = useTheme();
   const listRef = useRef(null);
-  const [isFollowing, setIsFollowing] = useState(true);
   const [menuMessage, setMenuMessage] = useState(null);
   const [inviteMessage, setInviteMessage] = useState(null);
   const items = useTimeline(threadId, query.currentData);
-  const newestMessage = items[0]?.message;
+  const outgoingMessageId = items[0]?.message.outboxEntry?.content.id;
 
-  const revealNewestMessage = useEffectEvent(() => {
-    if (isFollowing || newestMessage?.outboxEntry) {
-      listRef.current?.scrollToOffset({ offset: 0 });
+  useEffect(() => {
+    if (outgoingMessageId) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
-  });
-  useEffect(() => revealNewestMessage(), [newestMessage?.id]);
+  }, [outgoingMessageId]);
 
   if (items.length === 0) {
     return <ScrollContent>{emptyState}</ScrollContent>;
   }
   return (
     <>
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={items}
-        keyExtractor={item => item.id}
-        getItemType={item => item.message.kind}
         renderItem={({ item }) => (
           <MessageItem {...item} onOpenMenu={setMenuMessage} onShowAnswers={setInviteMessage} />
         )}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        onScroll={event => setIsFollowing(event.nativeEvent.contentOffset.y < FOLLOW_DISTANCE)}
-        maintainVisibleContentPosition={{ disabled: isFollowing }}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialNumToRender={INITIAL_ITEM_COUNT}
         ListFooterComponent={
           query.isFetchingNextPage ? <ActivityIndicator color={colors.accentText} /> : null
         }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, CARD_PADDING, Icon, ListGroup, ListRow, Row, Text } from '../../../components';
+import { Button, Card, CARD_PADDING, Icon, ListRow, Row, Text } from '../../../components';
 import { spacing, useStyles } from '../../../theme';
 import { useHasRole, useManagedAthletes } from '../../clubs/hooks';
 import {
@@ -42,7 +42,7 @@ const EligibilityNotice = ({ reasons, athleteId, title }) => {
   };
 
   return (
-    <ListGroup>
+    <Card isFlush>
       <Row gap="sm" style={styles.header}>
         <Icon name="lock-outline" size={16} color="warning" />
         <Text
@@ -64,7 +64,7 @@ const EligibilityNotice = ({ reasons, athleteId, title }) => {
           trailing={(isManaged || isOrganizer) && renderRemedy(reason)}
         />
       ))}
-    </ListGroup>
+    </Card>
   );
 };
 
