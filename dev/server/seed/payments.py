@@ -5,8 +5,8 @@ from tenring.payments.ledger import append_entries
 from tenring.payments.models import BalanceEntry, BalanceEntryKind
 from tenring.payments.settings import save_settings
 
-# (age in days, amount in cents, note). They precede every purchase of the later seeds.
-TOP_UPS = ((160, 20_000, "Bank transfer"), (120, 15_000, "Cash"))
+# (age in days, base amount in cents, note). They precede every purchase of the later seeds.
+TOP_UPS = ((160, 10_000, "Bank transfer"), (120, 6000, "Cash"))
 
 
 def seed_payments(demo: DemoClub) -> None:
@@ -27,13 +27,13 @@ def seed_payments(demo: DemoClub) -> None:
                 club_id=club.id,
                 user_id=user.id,
                 kind=BalanceEntryKind.TOP_UP,
-                amount_cents=amount_cents,
+                amount_cents=base_cents + 1000 * (index * 5 % 8),
                 note=note,
                 created_by_id=demo.organizer.id,
                 created_at=club.get_day_start(club.today - timedelta(days=age_days))
                 + timedelta(hours=18, minutes=20),
             )
-            for user in (demo.organizer, demo.coach, *demo.adults, *demo.juniors)
-            for age_days, amount_cents, note in TOP_UPS
+            for index, user in enumerate((demo.organizer, demo.coach, *demo.adults, *demo.juniors))
+            for age_days, base_cents, note in TOP_UPS
         ]
     )

@@ -27,10 +27,16 @@ def lock_products(product_ids: Collection[UUID]) -> dict[UUID, Product]:
 
 
 def adjust_stock(
-    product: Product, delta: int, reason: AdjustmentReason, **values: Any
+    product: Product,
+    delta: int,
+    reason: AdjustmentReason,
+    order_id: UUID | None = None,
+    **values: Any,
 ) -> StockAdjustment:
     """`product` must be locked. `values` are further columns of the adjustment."""
-    if not 0 <= product.stock + delta <= MAX_STOCK:
+    # The limit must not block the cancellation of an order.
+    exceeds_limit = not order_id and product.stock + delta > MAX_STOCK
+    if product.stock + delta < 0 or exceeds_limit:
         raise ConflictError(
             "stock_out_of_range",
             f"delta={delta} takes stock={product.stock} outside 0 to {MAX_STOCK}",
@@ -38,7 +44,12 @@ def adjust_stock(
         )
     product.stock += delta
     adjustment = StockAdjustment(
-        product_id=product.id, delta=delta, resulting_stock=product.stock, reason=reason, **values
+        product_id=product.id,
+        delta=delta,
+        resulting_stock=product.stock,
+        reason=reason,
+        order_id=order_id,
+        **values,
     )
     db.session.add(adjustment)
     return adjustment

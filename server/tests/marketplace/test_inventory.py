@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tenring.marketplace.inventory import MAX_STOCK
 from tenring.payments.ledger import get_balance_cents
 from tests.marketplace.factories import ProductFactory, create_paid_order, create_unpaid_order
 from tests.notifications.queries import list_notification_kinds
@@ -102,3 +103,19 @@ def test_seller_is_notified_once_when_sales_reach_threshold(client):
     create_paid_order(product)
 
     assert list_notification_kinds(product.seller).count("marketplace.lowStock") == 1
+
+
+def test_restock_above_maximum_returns_409(client):
+    response = post_adjustment(client, ProductFactory(stock=1), reason="restock", delta=MAX_STOCK)
+
+    assert response.json["code"] == "stock_out_of_range"
+
+
+def test_cancellation_restores_stock_above_maximum(client):
+    product = ProductFactory(stock=1)
+    order = create_paid_order(product)
+    post_adjustment(client, product, reason="restock", delta=MAX_STOCK)
+
+    client.post(f"/orders/{order.id}/cancel", user=order.buyer)
+
+    assert product.stock == MAX_STOCK + 1

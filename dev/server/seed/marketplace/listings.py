@@ -40,8 +40,8 @@ LISTINGS = (
         backdrop_color=BLUE,
     ),
     Listing(
-        "Air rifle targets, 250",
-        "10 m match cards on short-fibre board, for clean holes that are easy to gauge.",
+        "Air rifle targets",
+        "250 match cards for 10 m, on short-fibre board that leaves clean holes.",
         ProductCategory.TARGETS,
         price_cents=950,
         stock=42,
@@ -49,8 +49,8 @@ LISTINGS = (
         backdrop_color=GREEN,
     ),
     Listing(
-        "Range bag, 60 l",
-        "Takes jacket, trousers and boots, with a padded pocket for glasses.",
+        "Range bag",
+        "60 l. Takes jacket, trousers and boots, with a padded pocket for glasses.",
         ProductCategory.BAGS,
         price_cents=6900,
         stock=2,
@@ -103,8 +103,8 @@ LISTINGS = (
         backdrop_color=GREY,
     ),
     Listing(
-        "Air pistol targets, 100",
-        "10 m match cards, 17 × 17 cm.",
+        "Air pistol targets",
+        "100 match cards for 10 m, 17 × 17 cm.",
         ProductCategory.TARGETS,
         price_cents=790,
         stock=35,
@@ -148,7 +148,7 @@ LISTINGS = (
         backdrop_color=PEACH,
     ),
     Listing(
-        "Junior jacket, used",
+        "Junior jacket",
         "Canvas jacket in size 38 from the club's loan stock. Worn for two seasons.",
         ProductCategory.CLOTHING,
         price_cents=8500,

@@ -9,6 +9,7 @@ import {
   SectionHeader,
   Skeleton,
 } from '../../../components';
+import combineRefetch from '../../../components/query/combineRefetch';
 import { useCurrentClub } from '../../clubs/hooks';
 import BalanceActions from './BalanceActions';
 import BalanceCard from './BalanceCard';
@@ -45,7 +46,7 @@ const BalanceOverview = ({ userId }) => {
 
   const renderLedger = account => (
     <QueryList
-      query={entriesQuery}
+      query={combineRefetch(entriesQuery, accountQuery)}
       skeleton={SKELETON}
       hasOfflineBanner={false}
       header={renderHeader(account)}

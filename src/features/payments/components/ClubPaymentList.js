@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListPaymentsInfiniteQuery } from '../../../api';
+import { useGetPaymentTotalsQuery, useListPaymentsInfiniteQuery } from '../../../api';
 import { ChipBar, EmptyState, QueryList } from '../../../components';
 import SearchBar from '../../../components/controls/SearchBar';
+import combineRefetch from '../../../components/query/combineRefetch';
 import { useCurrentClub } from '../../clubs/hooks';
 import { PURPOSE_ICONS } from '../purchases';
 import PaymentRow from './PaymentRow';
+import PaymentTotalsCard from './PaymentTotalsCard';
 
 const STATES = ['due', 'refund_due', 'paid', 'refunded'];
 
@@ -15,6 +17,7 @@ const ClubPaymentList = ({ initialState }) => {
   const [search, setSearch] = useState('');
   const [state, setState] = useState(STATES.find(value => value === initialState));
   const [purpose, setPurpose] = useState();
+  const totalsQuery = useGetPaymentTotalsQuery({ clubId: club.id });
   const paymentsQuery = useListPaymentsInfiniteQuery({ clubId: club.id, search, state, purpose });
 
   const buildOptions = (keyPrefix, values) => [
@@ -35,7 +38,15 @@ const ClubPaymentList = ({ initialState }) => {
       />
       <ChipBar options={buildOptions('filters', STATES)} value={state} onChange={setState} />
       <QueryList
-        query={paymentsQuery}
+        query={combineRefetch(paymentsQuery, totalsQuery)}
+        header={
+          !search && (
+            <PaymentTotalsCard
+              totals={totalsQuery.currentData}
+              fieldNames={['dueCents', 'refundDueCents']}
+            />
+          )
+        }
         renderItem={({ item }) => <PaymentRow payment={item} hasPayer />}
         emptyState={
           search || state || purpose ? (

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Gutter, IconButton, Screen, UnderlineTabs } from '../../../components';
+import { IconButton, Screen, UnderlineTabs } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import ClubPaymentList from '../components/ClubPaymentList';
 import MemberBalanceList from '../components/MemberBalanceList';
-import PaymentTotalsCard from '../components/PaymentTotalsCard';
 
 const PaymentListScreen = ({ navigation, route }) => {
   const { t } = useTranslation('payments');
@@ -21,9 +20,6 @@ const PaymentListScreen = ({ navigation, route }) => {
         />
       }
     >
-      <Gutter>
-        <PaymentTotalsCard />
-      </Gutter>
       <UnderlineTabs
         options={[
           { value: 'payments', label: t('list.title') },

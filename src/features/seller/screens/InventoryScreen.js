@@ -12,6 +12,7 @@ import {
   Skeleton,
   Text,
 } from '../../../components';
+import combineRefetch from '../../../components/query/combineRefetch';
 import AdjustmentRow from '../components/AdjustmentRow';
 import AdjustmentSheet from '../components/AdjustmentSheet';
 import StockCard from '../components/StockCard';
@@ -47,7 +48,7 @@ const InventoryScreen = ({ route }) => {
       <QueryView query={itemQuery} skeleton={SKELETON} isScrollable={false}>
         {() => (
           <QueryList
-            query={adjustmentsQuery}
+            query={combineRefetch(adjustmentsQuery, itemQuery)}
             skeleton={SKELETON}
             hasOfflineBanner={false}
             header={
