@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
-from tenring.clubs.models import PARTICIPANT_ROLES, Membership, MembershipStatus, Role
+from tenring.clubs.models import Membership, Role
 from tenring.clubs.permissions import find_membership
 from tenring.core.errors import ConflictError, InvalidInputError
 from tenring.core.queries import assign_values, lock_entity
@@ -16,6 +16,7 @@ from tenring.notifications.models import NotificationCategory
 from tenring.notifications.service import send_notification
 from tenring.tournaments.locking import lock_tournament
 from tenring.tournaments.models import Tournament
+from tenring.tournaments.permissions import is_active_participant
 from tenring.uploads.service import get_own_upload
 
 MAX_ITEM_COUNT = 200
@@ -90,11 +91,7 @@ def _set_attachments(item: LogisticsItem, upload_ids: list[UUID], actor_id: UUID
 
 def _require_valid_owner(tournament: Tournament, owner_id: UUID) -> None:
     membership = find_membership(owner_id, tournament.club_id)
-    if not (
-        membership
-        and membership.status is MembershipStatus.ACTIVE
-        and membership.has_role(*PARTICIPANT_ROLES)
-    ):
+    if membership is None or not is_active_participant(membership):
         raise InvalidInputError(
             "invalid_item_owner",
             f"owner_id={owner_id} is a follower or no active member of the club",

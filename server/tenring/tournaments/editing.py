@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from tenring.bookings.reservations import rename_reservations
-from tenring.clubs.models import PARTICIPANT_ROLES, Club, Membership, MembershipStatus
+from tenring.clubs.models import Club, Membership
 from tenring.core.errors import InvalidInputError
 from tenring.core.queries import assign_values
 from tenring.extensions import db
@@ -21,6 +21,7 @@ from tenring.tournaments.models import (
     generate_link_token,
 )
 from tenring.tournaments.notifications import list_entrant_ids, notify_users
+from tenring.tournaments.permissions import is_active_participant
 from tenring.tournaments.standings_version import invalidate_standings
 from tenring.tournaments.waitlist import update_offer_deadlines
 
@@ -91,10 +92,9 @@ def set_officers(tournament_id: UUID, user_ids: set[UUID]) -> None:
         .where(
             Membership.club_id == tournament.club_id,
             Membership.user_id.in_(new_ids),
-            Membership.status == MembershipStatus.ACTIVE,
         )
     )
-    new_officers = [member.user for member in memberships if member.has_role(*PARTICIPANT_ROLES)]
+    new_officers = [member.user for member in memberships if is_active_participant(member)]
     if invalid_ids := new_ids - {officer.id for officer in new_officers}:
         raise InvalidInputError(
             "invalid_range_officer",

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, true, union_all
 
-from tenring.clubs.models import AthleteLink, Membership, MembershipStatus, Role
+from tenring.clubs.models import PARTICIPANT_ROLES, AthleteLink, Membership, MembershipStatus, Role
 from tenring.clubs.permissions import can_act_for, require_membership
 from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.core.queries import get_entity
@@ -31,8 +31,10 @@ class TournamentAccess:
     @property
     def is_official(self) -> bool:
         """Officials are the club's organizers and the range officers of this tournament."""
-        officer_key = (self.tournament.id, self.membership.user_id)
-        return self.is_organizer or db.session.get(TournamentOfficer, officer_key) is not None
+        if self.is_organizer:
+            return True
+        officer = db.session.get(TournamentOfficer, (self.tournament.id, self.membership.user_id))
+        return officer is not None and is_active_participant(self.membership)
 
 
 def require_viewer(user_id: UUID, tournament_id: UUID) -> TournamentAccess:
@@ -71,6 +73,11 @@ def require_entry_holder(user_id: UUID, registration: Registration) -> None:
 
 def is_club_organizer(membership: Membership) -> bool:
     return membership.status is MembershipStatus.ACTIVE and membership.has_role(Role.ORGANIZER)
+
+
+def is_active_participant(membership: Membership) -> bool:
+    """Return whether the member may be a range officer or own a logistics item."""
+    return membership.status is MembershipStatus.ACTIVE and membership.has_role(*PARTICIPANT_ROLES)
 
 
 def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:

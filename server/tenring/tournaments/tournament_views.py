@@ -12,6 +12,7 @@ from tenring.clubs.guardians import list_dependent_ids
 from tenring.clubs.models import Membership
 from tenring.core.pagination import Page, fetch_page
 from tenring.extensions import db
+from tenring.payments.models import Payment
 from tenring.tournaments.capacity import EntryCounts, count_entries, count_entries_by_tournament
 from tenring.tournaments.links import build_entry_url, build_member_url, build_public_url
 from tenring.tournaments.models import (
@@ -81,6 +82,11 @@ class ListedTournament(TournamentView):
 @dataclass(frozen=True)
 class ViewerEntry(RegistrationView):
     relation: ViewerRelation
+
+    @property
+    def payment(self) -> Payment | None:
+        """Following an athlete gives no access to their payments."""
+        return None if self.relation is ViewerRelation.FOLLOWED else self.entity.payment
 
 
 @dataclass(frozen=True)

@@ -10,6 +10,7 @@ from tests.support.factories import (
     AthleteFactory,
     AthleteLinkFactory,
     ClubFactory,
+    FollowerFactory,
     GuardianLinkFactory,
     GuestFactory,
     OrganizerFactory,
@@ -18,6 +19,7 @@ from tests.tournaments.factories import (
     RegistrationFactory,
     RelayAssignmentFactory,
     TournamentFactory,
+    create_paid_registration,
 )
 
 
@@ -168,3 +170,36 @@ def test_upcoming_entries_omit_finished_tournaments(database):
     entries = UpcomingEntrySchema(many=True).dump(list_upcoming_entries(club, [entry.user_id], 5))
 
     assert [entry["tournamentName"] for entry in entries] == ["Upcoming"]
+
+
+def test_upcoming_entries_omit_payment(database):
+    entry = create_paid_registration(TournamentFactory(fee_cents=2500))
+
+    [view] = list_upcoming_entries(entry.tournament.club, [entry.user_id], 5)
+
+    assert "payment" not in UpcomingEntrySchema().dump(view)
+
+
+@pytest.mark.parametrize(
+    ("link_factory", "expected_has_payment"),
+    [(AthleteLinkFactory, False), (GuardianLinkFactory, True)],
+)
+def test_only_guardian_sees_payment_of_linked_athlete(client, link_factory, expected_has_payment):
+    link = link_factory()
+    tournament = TournamentFactory(club=link.club, fee_cents=2500)
+    create_paid_registration(tournament, user=link.athlete)
+
+    detail = client.get(f"/tournaments/{tournament.id}", user=link.follower).json
+
+    assert bool(detail["viewerEntries"][0]["payment"]) is expected_has_payment
+
+
+@pytest.mark.parametrize("user_factory", [FollowerFactory, GuestFactory])
+def test_officer_who_became_follower_or_guest_is_no_official(client, user_factory):
+    tournament = TournamentFactory()
+    officer = RegistrationFactory(
+        tournament=tournament, user=user_factory(club=tournament.club)
+    ).user
+    tournament.officers = [officer]
+
+    assert client.get(f"/tournaments/{tournament.id}", user=officer).json["isOfficial"] is False

@@ -84,6 +84,11 @@ class RegistrationSchema(EntityViewSchema):
 
 
 class UpcomingEntrySchema(RegistrationSchema):
+    """Followers receive this too, so it has no payment."""
+
+    class Meta(BaseSchema.Meta):
+        exclude = ("payment",)
+
     tournament_name = fields.String(attribute="tournament.name", required=True)
     start_date = fields.Date(attribute="tournament.start_date", required=True)
 
