@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 
 from seed.club import DemoClub
 from tenring.bookings.models import ReservationKind
@@ -7,6 +7,8 @@ from tenring.extensions import db
 from tenring.lanes.service import list_lanes
 from tenring.tournaments.models import Registration, Relay, RelayAssignment, Tournament
 
+NOON_HOUR = 12
+EVENING_HOUR = 17
 RELAY_DURATION = timedelta(minutes=90)
 RELAY_INTERVAL = timedelta(minutes=105)
 # Lanes 5 to 16; the first four stay free for bookings.
@@ -14,15 +16,19 @@ RELAY_LANES = slice(4, 16)
 
 
 def list_relay_starts(demo: DemoClub) -> list[datetime]:
-    """The first relay is over, the second is in progress, and two follow the next morning."""
-    now = datetime.now(UTC)
-    quarter_hour = now.replace(minute=now.minute // 15 * 15, second=0, microsecond=0)
-    current_start = quarter_hour - RELAY_DURATION / 2
-    current_end = (current_start + RELAY_INTERVAL).astimezone(demo.club.zone)
-    morning = datetime.combine(current_end.date(), time(9), demo.club.zone)
-    if morning < current_end:
-        morning += timedelta(days=1)
-    return [current_start - RELAY_INTERVAL, current_start, morning, morning + RELAY_INTERVAL]
+    """Return two relays that have begun and two that are still to come, all in the daytime."""
+    now = datetime.now(demo.club.zone)
+    morning = datetime.combine(now.date(), time(9), demo.club.zone)
+    if now.hour < NOON_HOUR:
+        past_start, future_start = morning - timedelta(days=1), morning.replace(hour=NOON_HOUR + 1)
+    elif now.hour < EVENING_HOUR:
+        # The second relay is in progress.
+        quarter_hour = morning.replace(hour=now.hour, minute=now.minute // 15 * 15)
+        past_start = quarter_hour - RELAY_DURATION / 2 - RELAY_INTERVAL
+        future_start = morning + timedelta(days=1)
+    else:
+        past_start, future_start = morning, morning + timedelta(days=1)
+    return [past_start, past_start + RELAY_INTERVAL, future_start, future_start + RELAY_INTERVAL]
 
 
 def add_relays(tournament: Tournament, starts: list[datetime], entries: list[Registration]) -> None:
