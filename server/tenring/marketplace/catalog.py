@@ -10,7 +10,14 @@ from sqlalchemy.orm import selectinload
 from tenring.clubs.models import Membership, MembershipStatus
 from tenring.core.pagination import Page, fetch_page
 from tenring.extensions import db
-from tenring.marketplace.models import Product, ProductCategory, ProductStatus
+from tenring.marketplace.models import (
+    IS_RESERVING_STOCK,
+    Order,
+    OrderLine,
+    Product,
+    ProductCategory,
+    ProductStatus,
+)
 from tenring.marketplace.permissions import SELLER_ROLES
 
 
@@ -27,7 +34,16 @@ class InventoryFilter(StrEnum):
 
 
 IS_ACTIVE = Product.status == ProductStatus.ACTIVE
-IS_LOW_STOCK = Product.stock - Product.reserved_quantity <= Product.low_stock_threshold
+# One pass over the few reservations, instead of `reserved_quantity`'s subquery per product.
+IS_LOW_STOCK = (Product.stock <= Product.low_stock_threshold) | Product.id.in_(
+    select(Product.id)
+    .join(OrderLine)
+    .join(Order)
+    .where(IS_RESERVING_STOCK)
+    .group_by(Product.id)
+    .having(Product.stock - func.sum(OrderLine.quantity) <= Product.low_stock_threshold)
+    .correlate(None)
+)
 CONDITION_BY_FILTER = {
     InventoryFilter.ACTIVE: IS_ACTIVE,
     InventoryFilter.LOW_STOCK: IS_ACTIVE & IS_LOW_STOCK,

@@ -68,10 +68,14 @@ def list_balances(club_id: UUID, search: str, cursor: str | None, limit: int) ->
     member_ids = select(Membership.user_id).where(
         Membership.club_id == club_id, Membership.status != MembershipStatus.GUEST
     )
+    ledger_user_ids = select(BalanceEntry.user_id).where(
+        BalanceEntry.club_id == club_id, BalanceEntry.sequence_number == 1
+    )
     balance_cents = select_balance_cents(club_id, User.id).scalar_subquery()
     statement = select(
         User.id, User.name, User.photo_id, func.coalesce(balance_cents, 0).label("balance_cents")
     ).where(
+        User.id.in_(member_ids.union_all(ledger_user_ids)),
         or_(User.id.in_(member_ids), balance_cents > 0),
         User.name.icontains(search, autoescape=True),
     )

@@ -1,10 +1,11 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, or_, select
+from sqlalchemy import SQLColumnExpression, exists, select
 from sqlalchemy.orm import selectinload
 
 from tenring.core.pagination import Page, fetch_page
+from tenring.extensions import db
 from tenring.payments.models import Payment, PaymentPurpose, PaymentStatus
 from tenring.payments.service import format_transfer_reference
 from tenring.users.models import User
@@ -45,12 +46,14 @@ def list_payments(
     if purpose:
         statement = statement.where(Payment.purpose == purpose)
     if search:
-        payer_ids = select(User.id).where(User.name.icontains(search, autoescape=True))
-        statement = statement.where(
-            or_(
-                Payment.payer_id.in_(payer_ids),
-                Payment.provider_ref == format_transfer_reference(search),
-            )
-        )
+        statement = statement.where(_build_search_condition(club_id, search))
     sort_columns = (Payment.created_at, Payment.id)
     return fetch_page(statement, sort_columns, cursor=cursor, limit=limit, descending=True)
+
+
+def _build_search_condition(club_id: UUID, search: str) -> SQLColumnExpression[bool]:
+    """Return one of two conditions, because their disjunction could use neither index."""
+    has_reference = Payment.provider_ref == format_transfer_reference(search)
+    if db.session.scalar(select(exists().where(Payment.club_id == club_id, has_reference))):
+        return has_reference
+    return Payment.payer_id.in_(select(User.id).where(User.name.icontains(search, autoescape=True)))

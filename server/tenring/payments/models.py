@@ -79,7 +79,7 @@ class Payment(Entity):
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
     # The id of the ledger entry, or the transfer reference of a manual payment.
-    provider_ref: Mapped[str]
+    provider_ref: Mapped[str] = mapped_column(index=True)
     captured_at: Mapped[datetime | None]
     # Who recorded a manual payment.
     captured_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
