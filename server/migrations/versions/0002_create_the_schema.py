@@ -905,6 +905,7 @@ def upgrade() -> None:
         ["payer_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_payments_provider_ref"), "payments", ["provider_ref"], unique=False)
     op.create_index(
         "ix_payments_refund_due",
         "payments",
@@ -2319,6 +2320,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_payments_refund_due", table_name="payments", postgresql_where=sa.text("is_refund_due")
     )
+    op.drop_index(op.f("ix_payments_provider_ref"), table_name="payments")
     op.drop_index(op.f("ix_payments_payer_id_created_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_club_id_status_created_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_club_id_created_at_id"), table_name="payments")
