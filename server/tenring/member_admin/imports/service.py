@@ -1,11 +1,13 @@
 from collections import Counter
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from tenring.clubs.models import Club, Group, GroupMember, Membership, Role
 from tenring.clubs.service import queue_membership_changed
+from tenring.core.models import Base
 from tenring.core.queries import assign_values, lock_entity
 from tenring.core.tables import DateOrder
 from tenring.extensions import db
@@ -49,45 +51,61 @@ def _summarize_plan(plan: list[PlannedRow]) -> dict[str, Any]:
 
 
 def _apply_plan(actor: Membership, plan: list[PlannedRow]) -> None:
-    group_names_by_user_id = {}
-    for row in plan:
-        membership = row.membership or _add_member(actor, row.record)
+    rows_by_user_id = {row.membership.user_id if row.membership else uuid4(): row for row in plan}
+    _insert_members(
+        actor,
+        {user_id: row.record for user_id, row in rows_by_user_id.items() if not row.membership},
+    )
+    _update_members(actor.club_id, plan)
+    _add_to_groups(
+        actor.club_id,
+        {
+            user_id: row.group_to_join
+            for user_id, row in rows_by_user_id.items()
+            if row.group_to_join
+        },
+    )
+
+
+def _insert_members(actor: Membership, records_by_user_id: dict[UUID, MemberRecord]) -> None:
+    people = [
+        {
+            "id": user_id,
+            "name": record.name,
+            "locale": actor.user.locale,
+            "date_of_birth": record.date_of_birth,
+            "phone": record.phone or "",
+            "emergency_contact_name": record.emergency_contact_name or "",
+            "emergency_contact_phone": record.emergency_contact_phone or "",
+        }
+        for user_id, record in records_by_user_id.items()
+    ]
+    memberships = [
+        {
+            "club_id": actor.club_id,
+            "user_id": user_id,
+            "roles": record.roles or [Role.ATHLETE],
+            "contact_email": record.contact_email,
+            "member_since": record.member_since or actor.club.today,
+            "expires_on": record.expires_on,
+        }
+        for user_id, record in records_by_user_id.items()
+    ]
+    _insert_rows(User, people)
+    _insert_rows(Membership, memberships)
+
+
+def _update_members(club_id: UUID, plan: list[PlannedRow]) -> None:
+    updates = [(row.membership, row) for row in plan if row.membership]
+    for membership, row in updates:
         assign_values(membership, row.membership_changes)
         assign_values(membership.user, row.profile_changes)
-        if row.group_to_join:
-            group_names_by_user_id[membership.user.id] = row.group_to_join
-    db.session.flush()
-    _add_to_groups(actor.club_id, group_names_by_user_id)
-
-    changes = [(row.membership, row.membership_changes) for row in plan if row.membership]
     revoke_invitations(
-        [membership.id for membership, values in changes if "contact_email" in values]
+        [membership.id for membership, row in updates if "contact_email" in row.membership_changes]
     )
     queue_membership_changed(
-        actor.club_id, [membership.user_id for membership, values in changes if values]
+        club_id, [membership.user_id for membership, row in updates if row.membership_changes]
     )
-
-
-def _add_member(actor: Membership, record: MemberRecord) -> Membership:
-    person = User(
-        id=uuid4(),
-        name=record.name,
-        locale=actor.user.locale,
-        date_of_birth=record.date_of_birth,
-        phone=record.phone or "",
-        emergency_contact_name=record.emergency_contact_name or "",
-        emergency_contact_phone=record.emergency_contact_phone or "",
-    )
-    membership = Membership(
-        club_id=actor.club_id,
-        user=person,
-        roles=record.roles or [Role.ATHLETE],
-        contact_email=record.contact_email,
-        member_since=record.member_since or actor.club.today,
-        expires_on=record.expires_on,
-    )
-    db.session.add(membership)
-    return membership
 
 
 def _add_to_groups(club_id: UUID, group_names_by_user_id: dict[UUID, str]) -> None:
@@ -99,7 +117,14 @@ def _add_to_groups(club_id: UUID, group_names_by_user_id: dict[UUID, str]) -> No
             groups_by_name[name.casefold()] = Group(club_id=club_id, name=name)
     db.session.add_all(groups_by_name.values())
     db.session.flush()
-    db.session.add_all(
-        GroupMember(group_id=groups_by_name[name.casefold()].id, user_id=user_id)
+    group_rows = [
+        {"group_id": groups_by_name[name.casefold()].id, "user_id": user_id}
         for user_id, name in group_names_by_user_id.items()
-    )
+    ]
+    _insert_rows(GroupMember, group_rows)
+
+
+def _insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    if rows:
+        # Without `render_nulls`, each change in the set of null columns starts a new statement.
+        db.session.execute(insert(model).execution_options(render_nulls=True), rows)

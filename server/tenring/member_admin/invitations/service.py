@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_, exists, insert, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, lazyload
 
 from tenring.auth.sessions import hash_token
 from tenring.clubs.models import (
@@ -58,12 +58,15 @@ def invite_person(
 def invite_everyone(actor: Membership) -> int:
     """Mail everyone who is invitable, and return their number."""
     lock_entity(Club, actor.club_id)
-    memberships = db.session.scalars(
-        select(Membership)
+    # Right after an import the table statistics are stale, and the condition in a WHERE clause
+    # gives a plan that is quadratic in the member count.
+    rows = db.session.execute(
+        select(Membership, build_is_invitable_condition())
         .join(Membership.user)
-        .options(contains_eager(Membership.user))
-        .where(Membership.club_id == actor.club_id, build_is_invitable_condition())
-    ).all()
+        .options(contains_eager(Membership.user), lazyload(Membership.club))
+        .where(Membership.club_id == actor.club_id)
+    )
+    memberships = [membership for membership, is_invitable in rows if is_invitable]
     if memberships:
         queue_personal_mails([_build_mail(item) for item in _issue_invitations(actor, memberships)])
     return len(memberships)

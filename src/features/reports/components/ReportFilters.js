@@ -59,6 +59,7 @@ const ReportFilters = ({ filters, hasDiscipline, hasSource, onChange }) => {
       {hasDiscipline && (
         <FilterMenu
           title={t('form.discipline')}
+          text={filters.discipline ? undefined : t('form.discipline')}
           options={[
             {
               value: null,
