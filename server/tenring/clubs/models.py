@@ -24,6 +24,8 @@ class Role(StrEnum):
 
 # Every role but the read-only follower.
 PARTICIPANT_ROLES = (Role.ORGANIZER, Role.COACH, Role.ATHLETE, Role.SELLER)
+# The other roles of a member who is made a guest have no effect.
+GUEST_ROLES = (Role.ATHLETE, Role.FOLLOWER)
 
 
 class MembershipStatus(StrEnum):
@@ -80,6 +82,8 @@ class Membership(Entity):
 
     def has_role(self, *roles: Role) -> bool:
         """Return whether the membership has at least one of `roles`."""
+        if self.status is MembershipStatus.GUEST:
+            roles = tuple(role for role in roles if role in GUEST_ROLES)
         return any(role in self.roles for role in roles)
 
 

@@ -128,3 +128,10 @@ def test_athlete_without_birth_date_keeps_guardian():
         link.athlete_id,
         link.follower_id,
     }
+
+
+@pytest.mark.parametrize("permission", [can_act_for, can_view_personal_data])
+def test_organizer_who_is_made_guest_loses_permission(permission):
+    actor = MembershipFactory(roles=[Role.ORGANIZER], status=MembershipStatus.GUEST)
+
+    assert not permission(actor, AthleteFactory(club=actor.club).id)

@@ -3,6 +3,11 @@ import { useCurrentUser } from '../auth/hooks';
 import { selectActingAthleteId, selectCurrentOwnMembership } from './clubsSlice';
 
 export const PARTICIPANT_ROLES = ['organizer', 'coach', 'athlete', 'seller'];
+// The other roles of a member who is made a guest have no effect.
+const GUEST_ROLES = ['athlete', 'follower'];
+
+const hasRole = (membership, role) =>
+  membership?.roles.includes(role) && (membership.status !== 'guest' || GUEST_ROLES.includes(role));
 
 const selectMembership = state => selectCurrentOwnMembership(state)?.membership;
 
@@ -14,7 +19,7 @@ export const useCurrentClub = () => useMembership()?.club;
 
 /** Whether the user has at least one of `roles` in the current club. */
 export const useHasRole = (...roles) =>
-  useSelector(state => roles.some(role => selectMembership(state)?.roles.includes(role)));
+  useSelector(state => roles.some(role => hasRole(selectMembership(state), role)));
 
 export const useIsGuest = () => useMembership()?.status === 'guest';
 
