@@ -81,7 +81,7 @@ def _generate_series(demo: DemoClub, tournament: Tournament, name: str) -> list[
             1044 if name == demo.athlete.name else demo.random.randint(1034, 1048)
         ) - weeks_ago
     else:
-        mean_tenths = demo.random.randint(985, 1027)
+        mean_tenths = demo.random.randint(1002, 1028)
     scores = [mean_tenths + demo.random.randint(-8, 8) for _ in range(tournament.series_count)]
     return [(tenths, (tenths - 960) // 10) for tenths in scores]
 

@@ -53,6 +53,7 @@ def test_minor_is_shown_with_initial(client, api, tournament, path, date_of_birt
         ("MARTIN Leo", "Leo M."),
         ("L. Martin", "L. M."),
         ("Leo", "Leo"),
+        ("Bib 1001", "Bib 1001"),
     ],
 )
 def test_shorten_name_hides_family_name(name, expected_name):

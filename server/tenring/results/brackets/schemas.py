@@ -9,14 +9,12 @@ from tenring.disciplines.schemas import Tenths
 from tenring.results.brackets.scheduling import LANES_PER_MATCH
 from tenring.results.brackets.seeding import MAX_QUALIFIER_COUNT, MIN_QUALIFIER_COUNT
 from tenring.results.scores.models import ScoreState
-from tenring.results.scores.schemas import MAX_MATCH_POINTS, build_points_validator
+from tenring.results.scores.schemas import MAX_MATCH_POINTS, BoundedTenths
 from tenring.tournaments.models import MAX_CAPACITY
 from tenring.users.schemas import PersonSchema
 
 MIN_MATCH_MINUTES = 5
 MAX_MATCH_MINUTES = 240
-
-validate_match_score = build_points_validator(0, MAX_MATCH_POINTS)
 
 
 class BracketCreateSchema(BaseSchema):
@@ -86,8 +84,8 @@ class MatchResultCreateSchema(BaseSchema):
     match_id = fields.UUID(required=True)
     athlete_a_id = fields.UUID(required=True)
     athlete_b_id = fields.UUID(required=True)
-    score_a_tenths = Tenths(data_key="score_a", validate=validate_match_score, load_default=None)
-    score_b_tenths = Tenths(data_key="score_b", validate=validate_match_score, load_default=None)
+    score_a_tenths = BoundedTenths(0, MAX_MATCH_POINTS, data_key="score_a", load_default=None)
+    score_b_tenths = BoundedTenths(0, MAX_MATCH_POINTS, data_key="score_b", load_default=None)
     winner_id = fields.UUID(load_default=None)
     entered_at = Instant(required=True)
     reset_dependent_matches = fields.Boolean(load_default=False)

@@ -27,6 +27,8 @@ def shorten_name(name: str) -> str:
     if len(words) < 2:
         return " ".join(words)
     first_word, last_word = words[0], words[-1]
+    if last_word.isdecimal():
+        return f"{first_word} {last_word}"
     if first_word.isupper() and "." not in first_word and not last_word.isupper():
         first_word, last_word = last_word, first_word
     return f"{first_word} {last_word[0]}."

@@ -1,3 +1,5 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from tenring.core.pagination import PageQuerySchema, PageSchema
@@ -13,13 +15,15 @@ MAX_MATCH_POINTS = 2000
 MAX_REASON_LENGTH = 200
 
 
-def build_points_validator(minimum: float, maximum: float) -> validate.Validator:
-    """Validate a `Tenths` field against limits in points."""
-    tenths_range = validate.Range(
-        round(minimum * 10), round(maximum * 10), error=f"Must be between {minimum} and {maximum}."
-    )
-    # A bare `Range` would write its limits, which are tenths, into the OpenAPI file.
-    return validate.And(tenths_range)
+class BoundedTenths(Tenths):
+    """`minimum` and `maximum` are in points."""
+
+    def __init__(self, minimum: float, maximum: float, **kwargs: Any) -> None:
+        super().__init__(metadata={"minimum": minimum, "maximum": maximum}, **kwargs)
+        error = f"Must be between {minimum} and {maximum}."
+        tenths_range = validate.Range(round(minimum * 10), round(maximum * 10), error=error)
+        # A bare `Range` would write its limits, which are tenths, into the OpenAPI file.
+        self.validators.append(validate.And(tenths_range))
 
 
 class ScoreCreateSchema(BaseSchema):
@@ -68,9 +72,7 @@ class ScoreHistoryPageSchema(PageSchema):
 class PenaltySchema(BaseSchema):
     id = fields.UUID(required=True)
     series = BoundedInteger(1, MAX_SERIES_COUNT, required=True)
-    deduction_tenths = Tenths(
-        required=True, data_key="points", validate=build_points_validator(0.1, MAX_PENALTY_POINTS)
-    )
+    deduction_tenths = BoundedTenths(0.1, MAX_PENALTY_POINTS, required=True, data_key="points")
     reason = Text(MAX_REASON_LENGTH, required=True)
 
 
@@ -82,10 +84,8 @@ class PenaltyCreateSchema(PenaltySchema):
 class ResultUpdateSchema(BaseSchema):
     result_status = fields.Enum(ResultStatus, by_value=True, allow_none=True, data_key="status")
     is_out_of_competition = fields.Boolean()
-    shoot_off_tenths = Tenths(
-        allow_none=True,
-        data_key="shoot_off_score",
-        validate=build_points_validator(0, MAX_MATCH_POINTS),
+    shoot_off_tenths = BoundedTenths(
+        0, MAX_MATCH_POINTS, allow_none=True, data_key="shoot_off_score"
     )
 
 

@@ -51,10 +51,14 @@ def list_athlete_results(
         bracket_ranks = {item.user_id: item.rank for item in placements_by_id[tournament.id]}
         ranked_count = sum(row.placing.rank is not None for row in rows)
         results += [
-            AthleteResult(
-                tournament, row, ranked_count, bracket_ranks.get(user_id, row.placing.rank)
-            )
+            AthleteResult(tournament, row, ranked_count, _get_final_rank(row, bracket_ranks))
             for row in rows
             if row.user_id == user_id
         ]
     return Page(results, page.next_cursor)
+
+
+def _get_final_rank(row: StandingRow, bracket_ranks: dict[UUID, int]) -> int | None:
+    if bracket_ranks and row.is_out_of_competition:
+        return None
+    return bracket_ranks.get(row.user_id, row.placing.rank)

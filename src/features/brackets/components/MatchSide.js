@@ -6,6 +6,8 @@ import { formatNumber } from '../../../utils/numbers';
 import { getPersonName } from '../../../utils/people';
 import { abbreviateName } from '../../results/names';
 
+const SINGLE_DIGIT_ROUND_COUNT = 3;
+
 const MatchSide = ({ match, side, isLarge }) => {
   const { t } = useTranslation('brackets');
   const variant = isLarge ? 'heading' : 'bodySmall';
@@ -15,7 +17,12 @@ const MatchSide = ({ match, side, isLarge }) => {
 
   return (
     <Row style={[styles.side, isLarge && styles.largeSide]}>
-      <Text variant="caption" color="textMuted" isNumeric>
+      <Text
+        variant="caption"
+        color="textMuted"
+        isNumeric
+        style={match.roundCount > SINGLE_DIGIT_ROUND_COUNT && styles.wideSeed}
+      >
         {side.seed}
       </Text>
       <Text
@@ -44,6 +51,7 @@ const MatchSide = ({ match, side, isLarge }) => {
 const styles = StyleSheet.create({
   side: { gap: 6, minHeight: 40 },
   largeSide: { gap: spacing.md, minHeight: 56, paddingHorizontal: spacing.xs },
+  wideSeed: { minWidth: 15 },
   name: { flex: 1 },
 });
 

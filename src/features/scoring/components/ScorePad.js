@@ -66,9 +66,10 @@ const ScorePad = ({ tournament, athletes, discipline }) => {
     <KeypadScreen
       title={t('title')}
       subtitle={joinDetails(
-        tournament.name,
         athlete.relayNumber && formatRelay(athlete.relayNumber),
+        tournament.name,
       )}
+      isCompact={isCompact}
       actions={<ScoreEntryMenu tournament={tournament} athlete={athlete} />}
       onKeyPress={pressKey}
       saveButtonProps={{

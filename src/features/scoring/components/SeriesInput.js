@@ -82,7 +82,7 @@ const SeriesInput = ({ ref, series, savedScore, discipline, isCompact }) => {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
   card: { gap: 0 },
-  compactCard: { paddingHorizontal: 10, paddingVertical: spacing.sm },
+  compactCard: { paddingHorizontal: 10, paddingVertical: spacing.xs },
   scoreCard: { flex: 1 },
   innerTensCard: { alignItems: 'center' },
   stepper: { flexGrow: 1 },

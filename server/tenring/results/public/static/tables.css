@@ -165,3 +165,11 @@ td.lane {
     text-align: center;
   }
 }
+
+/* One line per athlete puts more of them on a TV. */
+@media screen and (min-width: 1200px) {
+  .results tbody small {
+    display: inline;
+    margin-left: 0.5rem;
+  }
+}
