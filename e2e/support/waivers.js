@@ -1,4 +1,3 @@
-const { randomUUID } = require('node:crypto');
 const { pressButton } = require('./phone');
 
 const PAGE_TEXT = 'BT /F1 24 Tf 60 760 Td (Range safety rules) Tj ET';
@@ -46,15 +45,4 @@ const completeSigning = async (page, signedName) => {
   await pressButton(page, 'Sign waiver');
 };
 
-/** Records a paper signature of an old date, which a waiver without a validity period accepts. */
-const signWaiver = (organizer, template, athlete) =>
-  organizer.post('/waiver-signatures/paper', {
-    id: randomUUID(),
-    templateId: template.id,
-    version: template.version,
-    userId: athlete.user.id,
-    signedName: athlete.user.name,
-    signedOn: '2026-01-01',
-  });
-
-module.exports = { WAIVER_PDF, completeSigning, createWaiver, drawSignature, signWaiver };
+module.exports = { WAIVER_PDF, completeSigning, createWaiver, drawSignature };

@@ -60,7 +60,11 @@ def list_participant_ids(thread: Thread) -> set[UUID]:
 def build_thread_filter(actor: Membership) -> ColumnElement[bool]:
     """Return the condition on `Thread` that matches the threads of `actor`."""
     child_ids = list_dependent_ids(actor.club_id, actor.user_id)
-    addressee_ids = {actor.user_id, *child_ids}
+    addressee_ids = select(Membership.user_id).where(
+        Membership.club_id == actor.club_id,
+        Membership.user_id.in_({actor.user_id, *child_ids}),
+        Membership.status != MembershipStatus.SUSPENDED,
+    )
     tournament_ids = select(Registration.tournament_id).where(
         Registration.user_id.in_(addressee_ids), IS_ENTERED
     )

@@ -87,6 +87,14 @@ def test_group_thread_has_coach_active_roster_and_guardians(club, coach):
     assert_participants(thread, [coach, link.athlete, link.follower])
 
 
+def test_group_thread_excludes_guardian_of_suspended_child(club, coach):
+    child = GuardianLinkFactory(club=club, athlete__status=MembershipStatus.SUSPENDED).athlete
+
+    thread = GroupThreadFactory(club=club, group__coach=coach, group__members=[child])
+
+    assert_participants(thread, [coach])
+
+
 def test_club_thread_has_members_but_no_guests(club, athlete):
     follower = FollowerFactory(club=club)
     GuestFactory(club=club)
