@@ -140,6 +140,12 @@ def test_code_is_bound_to_challenge(client):
     assert response.json["code"] == "invalid_sign_in_code"
 
 
+def test_non_ascii_verifier_is_refused(client):
+    response = exchange_code(client, "code", code_verifier="é" * 43)
+
+    assert response.json["code"] == "validation_failed"
+
+
 def test_sign_up_consumes_code(client):
     code = fetch_code(client)
 

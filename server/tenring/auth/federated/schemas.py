@@ -20,8 +20,10 @@ class CodeChallengeSchema(BaseSchema):
 
 class SignInCodeSchema(BaseSchema):
     code = Text(required=True)
-    # The lengths are those of RFC 7636.
-    code_verifier = Text(max_length=128, min_length=43, required=True)
+    # The lengths and characters are those of RFC 7636.
+    code_verifier = Text(
+        max_length=128, min_length=43, required=True, validate=validate.Regexp("^[A-Za-z0-9._~-]+$")
+    )
 
 
 class CodeExchangeSchema(BaseSchema):
