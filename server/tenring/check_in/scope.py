@@ -13,7 +13,11 @@ from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.extensions import db
 from tenring.lanes.periods import build_day_period
 from tenring.tournaments.models import ACTIVE_STATUSES, Registration, RegistrationStatus, Tournament
-from tenring.tournaments.permissions import is_club_organizer, require_official
+from tenring.tournaments.permissions import (
+    is_active_participant,
+    is_club_organizer,
+    require_official,
+)
 from tenring.users.models import User
 
 
@@ -57,7 +61,8 @@ def require_desk_scope(user_id: UUID, club_id: UUID, tournament_id: UUID | None)
     statement = _select_todays_tournament_ids(actor.club).where(
         Tournament.officers.any(User.id == user_id)
     )
-    if tournament_ids := list(db.session.scalars(statement)):
+    tournament_ids = list(db.session.scalars(statement))
+    if tournament_ids and is_active_participant(actor):
         return DeskScope(actor.club, tournament_ids, is_whole_range=False)
     raise ForbiddenError("role_required", f"user_id={user_id} is no organizer or range officer")
 

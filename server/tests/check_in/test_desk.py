@@ -110,6 +110,13 @@ def test_officer_is_forbidden_in_another_tournament(client, club, officer):
     assert client.get(path, user=officer).status_code == 403
 
 
+@pytest.mark.parametrize("user_factory", [FollowerFactory, GuestFactory])
+def test_demoted_officer_loses_the_desk(client, club, tournament, user_factory):
+    tournament.officers = [user_factory(club=club)]
+
+    assert client.get(f"/clubs/{club.id}/desk", user=tournament.officers[0]).status_code == 403
+
+
 def test_officer_cannot_check_in_member_without_entry(client, club, officer):
     path = build_check_in_path(club, AthleteFactory(club=club))
 
