@@ -9,8 +9,8 @@ from tenring.auth.sockets import disconnect_revoked_sockets
 from tenring.clubs.organizers import list_sole_organizer_clubs
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
-from tenring.payments.summary import list_remaining_balances
 from tenring.privacy import profile, service
+from tenring.privacy.deletion_preview import list_balances_after_deletion
 from tenring.privacy.schemas import (
     AccountDeletionSchema,
     AccountExportSchema,
@@ -50,9 +50,9 @@ def export_account() -> dict[str, Any]:
 @login_required
 @blueprint.response(200, DeletionPreviewSchema)
 def get_deletion_preview() -> dict[str, Any]:
-    """List the caller's remaining balances, and the clubs that prevent deleting the account."""
+    """List what each club would owe the caller after deletion, and the clubs that prevent it."""
     return {
-        "remaining_balances": list_remaining_balances(current_user.id),
+        "remaining_balances": list_balances_after_deletion(current_user.id),
         "sole_organizer_clubs": list_sole_organizer_clubs(current_user.id),
     }
 

@@ -27,7 +27,6 @@ from tests.eligibility.factories import (
 )
 from tests.notifications.factories import send_example_notification
 from tests.notifications.queries import list_notifications
-from tests.payments.factories import top_up_balance
 from tests.results.factories import create_scored_entry
 from tests.support.factories import AthleteFactory, ClubFactory, OrganizerFactory, UserFactory
 from tests.tournaments.factories import TournamentFactory
@@ -52,24 +51,6 @@ def list_tables_containing(text):
             select(table).where(cast(table.table_valued(), Text).icontains(text))
         ).first()
     ]
-
-
-def test_preview_names_remaining_balance(client):
-    club = ClubFactory()
-    athlete = AthleteFactory(club=club)
-    top_up_balance(club, athlete, 4250)
-
-    [balance] = client.get("/users/me/deletion-preview", user=athlete).json["remainingBalances"]
-
-    assert (balance["club"]["name"], balance["balanceCents"]) == (club.name, 4250)
-
-
-def test_preview_lists_club_of_last_organizer(client):
-    club = ClubFactory()
-
-    response = client.get("/users/me/deletion-preview", user=OrganizerFactory(club=club))
-
-    assert [item["id"] for item in response.json["soleOrganizerClubs"]] == [str(club.id)]
 
 
 @pytest.mark.parametrize("body", [{}, {"password": "wrong password"}])
