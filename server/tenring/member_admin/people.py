@@ -13,6 +13,7 @@ from tenring.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from tenring.core.queries import assign_values, lock_entity
 from tenring.core.tables import normalize_label
 from tenring.extensions import db
+from tenring.member_admin.birth_dates import can_correct_birth_date, correct_birth_date
 from tenring.tournaments.standings_version import invalidate_user_standings
 from tenring.users.models import User
 
@@ -70,6 +71,10 @@ def add_person(
 
 
 def update_person(actor: Membership, membership: Membership, values: dict[str, Any]) -> None:
+    if values.keys() == {"date_of_birth"} and can_correct_birth_date(actor, membership.user):
+        correct_birth_date(membership, values["date_of_birth"])
+        return
+
     person = lock_managed_person(actor, membership)
     profile = dict(values)
     contact_email = profile.pop("contact_email", membership.contact_email)

@@ -10,6 +10,7 @@ from tenring.clubs.models import Group, GroupMember, Membership, MembershipStatu
 from tenring.clubs.permissions import can_view_personal_data
 from tenring.core.errors import NotFoundError
 from tenring.extensions import db
+from tenring.member_admin.birth_dates import can_correct_birth_date
 from tenring.member_admin.families.overview import LinkView, list_member_links
 from tenring.member_admin.members.directory import (
     MemberListItem,
@@ -37,6 +38,7 @@ class MemberDetail(MemberListItem):
     club_id: UUID
     details: PersonalDetails | None
     can_edit_person: bool
+    can_correct_birth_date: bool
 
 
 def get_member_detail(actor: Membership, membership: Membership) -> MemberDetail:
@@ -52,6 +54,7 @@ def get_member_detail(actor: Membership, membership: Membership) -> MemberDetail
         details=_build_personal_details(actor, membership) if can_view else None,
         can_edit_person=is_organizer_or_guardian(actor, membership.user_id)
         and is_managed(membership),
+        can_correct_birth_date=can_correct_birth_date(actor, membership.user),
     )
 
 

@@ -93,7 +93,10 @@ def update_membership(values: dict[str, Any], membership_id: UUID) -> MemberDeta
 @blueprint.arguments(ManagedPersonUpdateSchema)
 @blueprint.response(200, MemberDetailSchema)
 def update_managed_person(values: dict[str, Any], membership_id: UUID) -> MemberDetail:
-    """Edit a person who has no login and no other club, as an organizer or their guardian."""
+    """Edit a person who has no login and no other club, as an organizer or their guardian.
+
+    For a minor who has a login, their guardian may send `dateOfBirth` alone.
+    """
     membership = get_entity(Membership, membership_id)
     actor = require_membership(current_user.id, membership.club_id)
     people.update_person(actor, membership, values)

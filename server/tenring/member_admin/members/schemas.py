@@ -50,6 +50,7 @@ class MemberDetailSchema(MemberSchema):
     club_id = fields.UUID(required=True)
     details = fields.Nested(MemberPersonalDetailsSchema, required=True, allow_none=True)
     can_edit_person = fields.Boolean(required=True)
+    can_correct_birth_date = fields.Boolean(required=True)
 
 
 class MemberSummarySchema(BaseSchema):
