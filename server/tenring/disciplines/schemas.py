@@ -11,6 +11,10 @@ MAX_POINTS = 100_000
 class Tenths(fields.Float):
     """Points with at most one decimal in JSON (104.3), integer tenths in Python (1043)."""
 
+    def __init__(self, **kwargs: Any) -> None:
+        kwargs.setdefault("metadata", {"minimum": -MAX_POINTS, "maximum": MAX_POINTS})
+        super().__init__(**kwargs)
+
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> int:
         points = super()._deserialize(value, *args, **kwargs)
         if abs(points) > MAX_POINTS or round(points, 1) != points:

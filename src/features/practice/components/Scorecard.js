@@ -7,8 +7,8 @@ import { findNextSlot, findShot, SHOTS_PER_SERIES } from '../entries';
 import { getSeriesAverage, sumSession } from '../statistics';
 import ScoreStrip from './ScoreStrip';
 
-/** The running total and the entries so far. Pressing an entry selects it for correction. */
-const Scorecard = ({ editor, discipline }) => {
+/** The entries so far, under the totals unless `isCompact`. Pressing one selects it for correction. */
+const Scorecard = ({ editor, discipline, isCompact }) => {
   const { t } = useTranslation('practice');
   const { session, slot, mode, selectSlot } = editor;
   const totals = sumSession(session);
@@ -49,21 +49,27 @@ const Scorecard = ({ editor, discipline }) => {
     },
   ];
 
-  return (
+  const strips = (
+    <Column gap="xs">
+      <ScoreStrip
+        cells={Array.from({ length: session.seriesCount }, buildSeriesCell)}
+        selectedIndex={slot?.seriesIndex}
+      />
+      {slot && mode !== 'series' && (
+        <ScoreStrip
+          cells={Array.from({ length: SHOTS_PER_SERIES }, buildShotCell)}
+          selectedIndex={slot.shotIndex}
+        />
+      )}
+    </Column>
+  );
+
+  return isCompact ? (
+    strips
+  ) : (
     <Card>
       <StatStrip stats={stats} />
-      <Column gap="xs">
-        <ScoreStrip
-          cells={Array.from({ length: session.seriesCount }, buildSeriesCell)}
-          selectedIndex={slot?.seriesIndex}
-        />
-        {slot && mode !== 'series' && (
-          <ScoreStrip
-            cells={Array.from({ length: SHOTS_PER_SERIES }, buildShotCell)}
-            selectedIndex={slot.shotIndex}
-          />
-        )}
-      </Column>
+      {strips}
     </Card>
   );
 };

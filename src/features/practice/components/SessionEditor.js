@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
 import {
   BottomBar,
   Gutter,
@@ -11,48 +10,24 @@ import {
   ListRow,
   Screen,
   UnderlineTabs,
-  useAction,
 } from '../../../components';
+import useIsShortScreen from '../../../components/layout/useIsShortScreen';
 import useKeepAwake from '../../../services/useKeepAwake';
 import { spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
+import { formatScore } from '../../disciplines/scores';
 import SyncBanner from '../../sync/components/SyncBanner';
-import { findNextSlot, MAX_SERIES_COUNT, SHOTS_PER_SERIES } from '../entries';
-import { saveSession } from '../sessionSync';
+import { MAX_SERIES_COUNT, SHOTS_PER_SERIES } from '../entries';
 import { sumSession } from '../statistics';
 import { getInitialViewRadius } from '../targetViewport';
 import useBackToPracticeList from '../useBackToPracticeList';
+import useFinishAction from '../useFinishAction';
 import useSessionEditor from '../useSessionEditor';
 import EntryActions from './EntryActions';
 import Scorecard from './Scorecard';
 import SeriesEntry from './SeriesEntry';
 import ShotEntry from './ShotEntry';
 import TargetEntry from './TargetEntry';
-
-const useFinishAction = session => {
-  const { t } = useTranslation('practice');
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const [finishSession] = useAction(
-    async () => {
-      await dispatch(saveSession({ ...session, status: 'finished' }));
-      navigation.replace('PracticeSummary', { sessionId: session.id });
-    },
-    {
-      confirmation: findNextSlot(session) && {
-        title: t('finish.title'),
-        message: t('finish.message', {
-          entered: sumSession(session).shotCount,
-          planned: session.seriesCount * SHOTS_PER_SERIES,
-        }),
-        confirmLabel: t('finish.action'),
-      },
-    },
-  );
-  return session.status === 'ongoing'
-    ? { icon: 'flag-checkered', label: t('finish.action'), onPress: () => finishSession() }
-    : { icon: 'check', label: t('actions.done'), onPress: () => navigation.goBack() };
-};
 
 const SessionEditor = ({ storedSession, discipline }) => {
   const { t } = useTranslation('practice');
@@ -62,19 +37,31 @@ const SessionEditor = ({ storedSession, discipline }) => {
   const finishAction = useFinishAction(session);
   const { targetFace } = discipline;
   const [viewRadiusMm, setViewRadiusMm] = useState(targetFace && getInitialViewRadius(targetFace));
+  const isCompact = useIsShortScreen();
   useBackToPracticeList(session.status === 'ongoing');
   useKeepAwake();
 
+  const { total, shotCount } = sumSession(session);
   const mode = slot && editor.mode;
   // The key clears the typed or placed value whenever the slot or its content changes.
-  const entryKey = slot && `${slot.seriesIndex}:${slot.shotIndex}:${sumSession(session).shotCount}`;
+  const entryKey = slot && `${slot.seriesIndex}:${slot.shotIndex}:${shotCount}`;
   const editDetails = () => navigation.navigate('EditPractice', { sessionId: session.id });
   const addSeries = () => editor.applyChange({ ...session, seriesCount: session.seriesCount + 1 });
 
+  // A short screen has no room for the totals above the keypad, so its header shows them.
+  const titles = isCompact
+    ? {
+        title: formatScore(total, discipline),
+        subtitle: t('list.progress', {
+          entered: shotCount,
+          planned: session.seriesCount * SHOTS_PER_SERIES,
+        }),
+      }
+    : { title: t(`disciplines.${session.discipline}`), subtitle: formatDay(session.date) };
+
   return (
     <Screen
-      title={t(`disciplines.${session.discipline}`)}
-      subtitle={formatDay(session.date)}
+      {...titles}
       actions={
         <>
           <IconButton icon="note-edit-outline" label={t('edit.open')} onPress={editDetails} />
@@ -94,7 +81,7 @@ const SessionEditor = ({ storedSession, discipline }) => {
           />
         )}
         <Gutter>
-          <Scorecard editor={editor} discipline={discipline} />
+          <Scorecard editor={editor} discipline={discipline} isCompact={isCompact} />
           <SyncBanner offlineKey="practice:sync.offline" />
           {!slot && (
             <ListGroup>
