@@ -1,19 +1,13 @@
-import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sizes, spacing, useStyles } from '../../theme';
 import Text from '../Text';
 import Touchable from './Touchable';
-
-const SCROLL_MARGIN = 96;
+import useScrollToItem from './useScrollToItem';
 
 /** `options` is `[{value, label}]`. The bar scrolls when the labels do not fit. */
 const UnderlineTabs = ({ options, value, onChange }) => {
   const styles = useStyles(createStyles);
-  const scrollViewRef = useRef(null);
-
-  // Selecting a tab changes its font weight and width, so its `onLayout` fires.
-  const scrollToTab = event =>
-    scrollViewRef.current?.scrollTo({ x: event.nativeEvent.layout.x - SCROLL_MARGIN });
+  const { scrollViewRef, scrollToItem } = useScrollToItem();
 
   return (
     <ScrollView
