@@ -26,7 +26,7 @@ const UnderlineTabs = ({ options, value, onChange }) => {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={event => isSelected && scrollToTab(event)}
+            onLayout={event => isSelected && scrollToItem(event)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <Text
