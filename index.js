@@ -6,9 +6,10 @@ import { AppRegistry } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import App from './App';
 import { name as appName } from './app.json';
+import resolveApiUrl from './src/api/resolveApiUrl';
 import createNativeServices from './src/services/native';
 
-const apiUrl = __DEV__ ? API_URL || 'http://localhost:8000' : API_URL;
+const apiUrl = resolveApiUrl(API_URL, { isDevelopment: __DEV__ });
 const services = createNativeServices({ apiUrl, sentryDsn: SENTRY_DSN });
 
 const Root = () => (
