@@ -51,7 +51,11 @@ const VirtualList = ({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      contentContainerStyle={[
+        styles.content,
+        items.length === 0 && styles.empty,
+        { paddingBottom },
+      ]}
       {...props}
     />
   );
@@ -60,6 +64,7 @@ const VirtualList = ({
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+    empty: { flexGrow: 1 },
     header: { gap: spacing.md, paddingBottom: spacing.md },
     footer: { gap: spacing.md, paddingTop: spacing.md },
     card: { paddingBottom: spacing.md },
