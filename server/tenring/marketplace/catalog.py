@@ -109,11 +109,13 @@ def _count_products(condition: ColumnElement[bool]) -> int:
 
 def _build_on_sale_condition(club_id: UUID) -> ColumnElement[bool]:
     """An active listing is on sale only while its seller may sell in the club."""
-    seller_ids = select(Membership.user_id).where(
+    statement = select(Membership.user_id).where(
         Membership.club_id == club_id,
         Membership.status == MembershipStatus.ACTIVE,
         Membership.roles.overlap(list(SELLER_ROLES)),
     )
+    # Given a subquery here, PostgreSQL sorts every product instead of reading one index page.
+    seller_ids = db.session.scalars(statement).all()
     return (Product.club_id == club_id) & IS_ACTIVE & Product.seller_id.in_(seller_ids)
 
 
