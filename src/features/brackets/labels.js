@@ -24,7 +24,7 @@ export const formatPairing = match => {
 export const formatMatchNote = (match, timezone) => {
   if (!match.winnerId) {
     const time = match.scheduledAt && formatDateTime(match.scheduledAt, timezone);
-    return joinDetails(time, [match.laneNameA, match.laneNameB].filter(Boolean).join(' / '));
+    return [time, joinDetails(match.laneNameA, match.laneNameB)].filter(Boolean).join('\n');
   }
   if (match.isBye || match.scoreA !== match.scoreB) {
     return '';

@@ -46,7 +46,8 @@ def _fetch_rows(tournaments: Collection[Tournament]) -> defaultdict[UUID, list[S
     series_counts = {tournament.id: tournament.series_count for tournament in tournaments}
     rows_by_id = defaultdict(list)
     for row in db.session.execute(_build_statement(), {"tournament_ids": list(series_counts)}):
-        rows_by_id[row.tournament_id].append(_build_row(row, series_counts[row.tournament_id]))
+        tournament_id = row[0]
+        rows_by_id[tournament_id].append(_build_row(row, series_counts[tournament_id]))
     return rows_by_id
 
 
@@ -90,18 +91,35 @@ def _build_statement() -> Select[*tuple[Any, ...]]:
 
 
 def _build_row(row: Row[*tuple[Any, ...]], series_count: int) -> StandingRow:
-    tenths_by_series = dict(zip(row.series_numbers or (), row.series_tenths or (), strict=True))
+    # Reading a `Row` by attribute would take a third of the time of a 2,000-athlete response.
+    (
+        _,
+        series_numbers,
+        series_tenths,
+        total_tenths,
+        inner_tens,
+        shoot_off_tenths,
+        status,
+        penalty_tenths,
+        user_id,
+        name,
+        home_club,
+        division,
+        start_number,
+        is_out_of_competition,
+    ) = row
+    tenths_by_series = dict(zip(series_numbers or (), series_tenths or (), strict=True))
     return StandingRow(
         series_tenths=list(map(tenths_by_series.get, range(1, series_count + 1))),
-        total_tenths=row.total_tenths,
-        inner_tens=row.inner_tens,
-        shoot_off_tenths=row.shoot_off_tenths,
-        status=row.result_status,
-        penalty_tenths=row.penalty_tenths,
-        user_id=row.user_id,
-        name=row.name,
-        home_club=row.home_club,
-        division=row.division,
-        start_number=row.start_number,
-        is_out_of_competition=row.is_out_of_competition,
+        total_tenths=total_tenths,
+        inner_tens=inner_tens,
+        shoot_off_tenths=shoot_off_tenths,
+        status=status,
+        penalty_tenths=penalty_tenths,
+        user_id=user_id,
+        name=name,
+        home_club=home_club,
+        division=division,
+        start_number=start_number,
+        is_out_of_competition=is_out_of_competition,
     )

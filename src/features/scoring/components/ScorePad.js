@@ -89,7 +89,7 @@ const ScorePad = ({ tournament, athletes, discipline }) => {
         onChangeAthlete={() => setIsPickerOpen(true)}
       />
       <SeriesInput
-        key={`${position.userId}:${position.series}`}
+        key={`${position.userId}:${position.series}:${lastSave?.label}`}
         ref={inputRef}
         series={position.series}
         savedScore={savedScore}
