@@ -4,6 +4,7 @@ import { useDisciplines } from '../features/disciplines/hooks';
 import useThreadEvents from '../features/messaging/useThreadEvents';
 import usePushNotifications from '../features/notifications/usePushNotifications';
 import useAccountLocaleSync from '../features/settings/useAccountLocaleSync';
+import useTrainingPrefetch from '../features/training/useTrainingPrefetch';
 import useLiveEvent from '../services/useLiveEvent';
 
 /** The background work of a signed-in session. It renders nothing. */
@@ -15,6 +16,7 @@ const SessionEffects = () => {
   usePushNotifications();
   useBookingReminders();
   useThreadEvents();
+  useTrainingPrefetch();
   return null;
 };
 

@@ -1,13 +1,16 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useServices } from './ServicesContext';
 
-/** Keeps the display on while the component is mounted. */
+/** Keeps the display on while the calling screen is focused. */
 const useKeepAwake = () => {
   const { keepAwake } = useServices();
-  useEffect(() => {
-    keepAwake.activateKeepAwake();
-    return () => keepAwake.deactivateKeepAwake();
-  }, [keepAwake]);
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activateKeepAwake();
+      return () => keepAwake.deactivateKeepAwake();
+    }, [keepAwake]),
+  );
 };
 
 export default useKeepAwake;

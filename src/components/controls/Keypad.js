@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { radius, sizes, useStyles } from '../../theme';
 import { getDecimalSeparator } from '../../utils/numbers';
 import Icon from '../Icon';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import Text from '../Text';
 import Touchable from './Touchable';
 
@@ -16,14 +17,13 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['.', '0', 'backspace'],
 ];
-const SHORT_SCREEN_HEIGHT = 740;
 
 /** Calls `onKeyPress` with a digit, `.` or `backspace`. Pass a stable callback to skip renders. */
 const Keypad = ({ onKeyPress }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
-  const height = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? sizes.touchTarget : sizes.key;
+  const height = useIsShortScreen() ? sizes.touchTarget : sizes.key;
   const labels = { '.': t('keypad.decimalSeparator'), backspace: t('keypad.backspace') };
 
   const pressKey = key => {

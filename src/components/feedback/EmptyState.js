@@ -3,17 +3,20 @@ import { radius, spacing, useStyles, useTheme } from '../../theme';
 import Rings from '../brand/Rings';
 import Button from '../controls/Button';
 import Icon from '../Icon';
+import useIsShortScreen from '../layout/useIsShortScreen';
 import Text from '../Text';
 
 const MOTIF_SIZE = 196;
+const SHORT_SCREEN_MOTIF_SIZE = 128;
 
 const EmptyState = ({ icon, title, message, actionLabel, actionIcon = 'plus', onAction }) => {
   const styles = useStyles(createStyles);
   const { isDark } = useTheme();
+  const motifSize = useIsShortScreen() ? SHORT_SCREEN_MOTIF_SIZE : MOTIF_SIZE;
   return (
     <View style={styles.container}>
-      <View style={styles.motif}>
-        <Rings size={MOTIF_SIZE} opacity={isDark ? 0.3 : 0.55} />
+      <View style={[styles.motif, { width: motifSize, height: motifSize }]}>
+        <Rings size={motifSize} opacity={isDark ? 0.3 : 0.55} />
         <View style={styles.center}>
           <Icon name={icon} size={36} color="onAccent" />
         </View>
@@ -41,13 +44,11 @@ const createStyles = ({ colors }) =>
       justifyContent: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.xxl,
+      paddingVertical: spacing.lg,
     },
     motif: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: MOTIF_SIZE,
-      height: MOTIF_SIZE,
     },
     center: {
       alignItems: 'center',
