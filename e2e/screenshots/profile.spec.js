@@ -2,8 +2,4 @@ const { captureScreen } = require('../support/screenshots');
 
 captureScreen('Profile', { login: 'athlete', link: '/profile' });
 captureScreen('EditProfile', { login: 'athlete', link: '/profile/edit' });
-captureScreen('Settings', {
-  login: 'athlete',
-  link: '/settings',
-  prepare: (page, t) => page.getByText(t('settings:blockedPeople')).waitFor(),
-});
+captureScreen('Settings', { login: 'athlete', link: '/settings' });

@@ -30,6 +30,12 @@ export const useManagedAthletes = () => {
   return useHasRole(...PARTICIPANT_ROLES) ? [user, ...dependents] : dependents;
 };
 
+/** Whether the user may book, train, order and write here, for themselves or for a child. */
+export const useIsParticipant = () => {
+  const isActive = useMembership()?.status === 'active';
+  return useManagedAthletes().length > 0 && isActive;
+};
+
 /** The athlete chosen in `AthleteSwitcher`; undefined for a read-only follower. */
 export const useActingAthlete = () => {
   const athletes = useManagedAthletes();

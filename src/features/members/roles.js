@@ -9,7 +9,11 @@ export const formatRoles = roles =>
   joinDetails(...ROLES.filter(role => roles.includes(role)).map(role => i18n.t(`roles.${role}`)));
 
 /** Only someone with a login can be an organizer. */
-export const listAssignableRoles = hasLogin =>
-  ROLES.filter(role => hasLogin || role !== 'organizer');
+export const listRoleOptions = ({ hasLogin }) =>
+  ROLES.filter(role => hasLogin || role !== 'organizer').map(role => ({
+    value: role,
+    label: i18n.t(`roles.${role}`),
+    description: i18n.t(`members:roleHints.${role}`),
+  }));
 
 export const rolesSchema = yup.array().min(1, buildMessage('members:membership.roleRequired'));

@@ -153,6 +153,14 @@ describe('a pressed notification', () => {
     expect(selectCurrentOwnMembership(store.getState()).membership.club).toEqual(OTHER_CLUB);
   });
 
+  test('of another club closes the screens of the previous club', async () => {
+    const { navigationRef, pressNotification } = await renderSession({ initialPress: PRESS_DATA });
+
+    await pressNotification({ link: '', clubId: OTHER_CLUB.id });
+
+    expect(navigationRef.getState().routes).toMatchObject([{ name: 'Home' }]);
+  });
+
   test('of a former club explains why it does not open', async () => {
     const { pressNotification } = await renderSession();
 

@@ -3,6 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Logo, Rings, Row, Screen, ScrollContent, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
+// At a larger scale, a long word of the headline would break on a narrow phone.
+const MAX_HEADLINE_SCALE = 1.1;
+
 /** The logo and a two-line headline over the rings, for the screens before Home. */
 const BrandScreen = ({ headline, accentHeadline, message, action, children }) => {
   const insets = useSafeAreaInsets();
@@ -16,8 +19,10 @@ const BrandScreen = ({ headline, accentHeadline, message, action, children }) =>
         </Row>
         <Column gap="md" style={styles.introduction}>
           <View accessible role="heading">
-            <Text variant="display">{headline}</Text>
-            <Text variant="display" color="accentText">
+            <Text variant="display" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+              {headline}
+            </Text>
+            <Text variant="display" color="accentText" maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
               {accentHeadline}
             </Text>
           </View>

@@ -37,8 +37,16 @@ const SignUpScreen = () => {
       submitLabel={t('signUp.submit')}
       actions={<LanguageButton />}
     >
-      <FullNameField control={form.control} />
-      <EmailField control={form.control} />
+      <FullNameField
+        control={form.control}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        control={form.control}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <NewPasswordField control={form.control} />
       <BirthDateField control={form.control} hint={t('signUp.dateOfBirthHint')} />
     </FormScreen>

@@ -41,6 +41,8 @@ const CertificationTypeSheet = ({ certificationType, onClose }) => {
         name="name"
         label={t('form.name')}
         placeholder={t('certificationTypes.example')}
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
       />
     </Sheet>
   );

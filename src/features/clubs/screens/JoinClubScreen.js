@@ -28,6 +28,7 @@ const JoinClubScreen = ({ route }) => {
         hint={t('join.inviteCodeHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoComplete="off"
       />
       <ChipField
         control={form.control}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Icon, Row, Text } from '../../../components';
+import { Column, DarkCard, Icon, Row, Text } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import DocumentStatusBadge from './DocumentStatusBadge';
-import HeroCard from './HeroCard';
 
 /** @param {{license: import('../../../api/generated/types').License}} props */
 const LicenseCard = ({ license, onPress }) => {
   const { t } = useTranslation('documents');
   return (
-    <HeroCard onPress={onPress}>
+    <DarkCard hasRings onPress={onPress}>
       <Row justify="space-between" wrap>
         <Text variant="label" color="accentText">
           {t('license.title')}
@@ -29,7 +28,7 @@ const LicenseCard = ({ license, onPress }) => {
         </Text>
         <Icon name="chevron-right" size={20} color="textMuted" />
       </Row>
-    </HeroCard>
+    </DarkCard>
   );
 };
 

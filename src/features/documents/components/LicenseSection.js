@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, IconTile, Text } from '../../../components';
+import { Button, Column, DarkCard, IconTile, Text } from '../../../components';
 import { getToday } from '../../../utils/dates';
 import { useCurrentClub } from '../../clubs/hooks';
 import { DOCUMENT_ICONS, getDisplayStatus } from '../documents';
-import HeroCard from './HeroCard';
 import LicenseCard from './LicenseCard';
 import RejectionBanner from './RejectionBanner';
 
@@ -22,7 +21,7 @@ const LicenseSection = ({ overview: { holder, license, canEditLicense } }) => {
 
   if (!license) {
     return (
-      <HeroCard>
+      <DarkCard hasRings>
         <IconTile icon={DOCUMENT_ICONS.license} />
         <Column gap="xs">
           <Text variant="figure">{t('license.emptyTitle')}</Text>
@@ -31,7 +30,7 @@ const LicenseSection = ({ overview: { holder, license, canEditLicense } }) => {
           </Text>
         </Column>
         {canEditLicense && <Button icon="plus" label={t('license.add')} onPress={openForm} />}
-      </HeroCard>
+      </DarkCard>
     );
   }
   const action = canEditLicense && ACTION_BY_STATUS[getDisplayStatus(license, getToday(timezone))];

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useReviewCertificationMutation, useReviewLicenseMutation } from '../../../api';
-import { Button, Row, useAction, useToast } from '../../../components';
+import { Button, ButtonRow, useAction, useToast } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import RejectionSheet from './RejectionSheet';
 
@@ -26,35 +25,27 @@ const ReviewActions = ({ document: { id, kind, revision, status } }) => {
   const [verifyDocument, isVerifying] = useAction(() => sendDecision({ isVerified: true }));
 
   return (
-    <Row gap="sm">
-      {status !== 'rejected' && (
-        <Button
-          variant="secondary"
-          label={status === 'verified' ? t('review.withdraw') : t('review.reject')}
-          onPress={() => setIsRejecting(true)}
-          style={styles.button}
-        />
-      )}
-      {status !== 'verified' && (
-        <Button
-          label={t('review.verify')}
-          isBusy={isVerifying}
-          onPress={verifyDocument}
-          style={styles.button}
-        />
-      )}
+    <>
+      <ButtonRow>
+        {status !== 'rejected' && (
+          <Button
+            variant="secondary"
+            label={status === 'verified' ? t('review.withdraw') : t('review.reject')}
+            onPress={() => setIsRejecting(true)}
+          />
+        )}
+        {status !== 'verified' && (
+          <Button label={t('review.verify')} isBusy={isVerifying} onPress={verifyDocument} />
+        )}
+      </ButtonRow>
       {isRejecting && (
         <RejectionSheet
           onReject={note => sendDecision({ isVerified: false, note })}
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </Row>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
 
 export default ReviewActions;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetDocumentsQuery } from '../../../api';
-import { EmptyState, QueryScreen, Screen, Skeleton } from '../../../components';
+import { EmptyState, QueryScreen, Screen, ScrollContent, Skeleton } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import DocumentDetail from '../components/DocumentDetail';
 import { listDocuments } from '../documents';
@@ -16,7 +16,9 @@ const DocumentDetailScreen = ({ route }) => {
       <DocumentDetail overview={overview} document={document} />
     ) : (
       <Screen title={t('title')}>
-        <EmptyState icon="file-remove-outline" title={t('deleted')} />
+        <ScrollContent>
+          <EmptyState icon="file-remove-outline" title={t('deleted')} />
+        </ScrollContent>
       </Screen>
     );
   };

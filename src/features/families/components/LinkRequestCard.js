@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useApproveAthleteLinkMutation, useRemoveAthleteLinkMutation } from '../../../api';
-import { Avatar, Button, Card, Column, Row, Text, useAction } from '../../../components';
+import { Avatar, Button, ButtonRow, Card, Column, Row, Text, useAction } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
 
 /** @param {{link: import('../../../api/generated/types').AthleteLink}} props */
@@ -32,29 +31,23 @@ const LinkRequestCard = ({ link }) => {
       <Text variant="caption" color="textMuted">
         {t(`request.${kind}.hint`)}
       </Text>
-      <Row gap="sm">
+      <ButtonRow>
         <Button
           isCompact
           variant="secondary"
           label={t('request.decline')}
           isBusy={isDeclining}
           onPress={() => declineRequest()}
-          style={styles.button}
         />
         <Button
           isCompact
           label={t('request.approve')}
           isBusy={isApproving}
           onPress={() => approveRequest()}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
 
 export default LinkRequestCard;

@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetReportSummaryQuery } from '../../../api';
-import { Card, StatStrip } from '../../../components';
-import { ThemeProvider } from '../../../theme';
+import { DarkCard, StatStrip } from '../../../components';
 import { formatDate, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { formatNumber, formatPercent } from '../../../utils/numbers';
@@ -23,7 +22,7 @@ const ClubFigures = () => {
 
   const stats = [
     { label: t('club.bookedToday'), value: formatIfPresent(summary?.laneUseRate, formatPercent) },
-    { label: t('tiles.MemberList'), value: formatIfPresent(summary?.memberCount, formatNumber) },
+    { label: t('routes.MemberList'), value: formatIfPresent(summary?.memberCount, formatNumber) },
     {
       label: formatDate(getToday(club.timezone), 'month'),
       value: formatIfPresent(summary?.monthRevenueCents, cents =>
@@ -33,11 +32,9 @@ const ClubFigures = () => {
     },
   ];
   return (
-    <ThemeProvider mode="dark">
-      <Card onPress={() => navigation.navigate('Reports')}>
-        <StatStrip stats={stats} />
-      </Card>
-    </ThemeProvider>
+    <DarkCard onPress={() => navigation.navigate('Reports')}>
+      <StatStrip stats={stats} />
+    </DarkCard>
   );
 };
 

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconButton, ListGroup, ListRow, Row, SectionHeader } from '../../../components';
 import { getPersonName } from '../../../utils/people';
-import { useHasRole } from '../../clubs/hooks';
+import { useHasRole, useIsGuest } from '../../clubs/hooks';
 
 /** @param {{athletes: import('../../../api/generated/types').Person[]}} props */
 const FollowedAthletes = ({ athletes }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const isFollower = useHasRole('follower');
+  const isGuest = useIsGuest();
   const openFamily = () => navigation.navigate('Family');
 
   const renderAthlete = athlete => {
@@ -38,7 +39,7 @@ const FollowedAthletes = ({ athletes }) => {
     );
   };
 
-  if (athletes.length === 0 && !isFollower) {
+  if (isGuest || (athletes.length === 0 && !isFollower)) {
     return null;
   }
   return (

@@ -1,32 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../../../components';
-import { useMembership } from '../../clubs/hooks';
+import { ListGroup, SectionHeader } from '../../../components';
+import { useHasRole } from '../../clubs/hooks';
+import { useCanSell } from '../../marketplace/hooks';
+import RouteRow from './RouteRow';
 import RouteTiles from './RouteTiles';
 
-const ROLES_BY_ROUTE = {
-  Range: ['organizer'],
-  MemberList: ['organizer'],
-  WaiverTemplateList: ['organizer'],
-  CheckInDesk: ['organizer'],
-  PaymentList: ['organizer'],
-  Reports: ['organizer', 'coach'],
-  SellerDashboard: ['seller'],
-};
+const ORGANIZER_ROUTES = [
+  'Range',
+  'MemberList',
+  'WaiverTemplateList',
+  'CheckInDesk',
+  'PaymentList',
+  'Reports',
+];
 
 const ManageSection = () => {
   const { t } = useTranslation('home');
-  const { roles } = useMembership();
-  const routes = Object.keys(ROLES_BY_ROUTE).filter(route =>
-    ROLES_BY_ROUTE[route].some(role => roles.includes(role)),
-  );
+  const isOrganizer = useHasRole('organizer');
+  const isCoach = useHasRole('coach');
+  const canSell = useCanSell();
 
+  if (!isOrganizer && !isCoach && !canSell) {
+    return null;
+  }
   return (
-    routes.length > 0 && (
-      <>
-        <SectionHeader title={t('club.manage')} />
-        <RouteTiles routes={routes} />
-      </>
-    )
+    <>
+      <SectionHeader title={t('club.manage')} />
+      {isOrganizer && <RouteTiles routes={ORGANIZER_ROUTES} />}
+      <ListGroup>
+        {isCoach && !isOrganizer && <RouteRow route="Reports" subtitle={t('club.reportsHint')} />}
+        {canSell && <RouteRow route="SellerDashboard" subtitle={t('club.shopHint')} />}
+        {isOrganizer && <RouteRow route="ModerationQueue" subtitle={t('club.moderationHint')} />}
+        {isOrganizer && <RouteRow route="ClubSettings" subtitle={t('club.settingsHint')} />}
+      </ListGroup>
+    </>
   );
 };
 

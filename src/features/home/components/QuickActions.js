@@ -1,4 +1,4 @@
-import { useHasRole, useIsGuest, useManagedAthletes } from '../../clubs/hooks';
+import { useHasRole, useIsGuest, useIsParticipant } from '../../clubs/hooks';
 import RouteTiles from './RouteTiles';
 
 const ACTION_COUNT = 3;
@@ -10,7 +10,7 @@ const QuickActions = () => {
   const isCoach = useHasRole('coach');
   const isSeller = useHasRole('seller');
   const isAthlete = useHasRole('athlete');
-  const canBook = useManagedAthletes().length > 0;
+  const canBook = useIsParticipant();
 
   const memberRoutes = [
     isOrganizer && 'CheckInDesk',

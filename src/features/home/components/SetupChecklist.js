@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GoldSurface, ListGroup, ListRow, Text } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import { GoldCard, ListGroup, ListRow } from '../../../components';
 
 const STEPS = [
   { key: 'hasLanes', icon: 'view-column', route: 'LaneForm' },
@@ -23,14 +21,10 @@ const SetupChecklist = ({ setup }) => {
   }
   return (
     <>
-      <GoldSurface ringSize={200} style={styles.header}>
-        <Text role="heading" variant="title" color="onAccent">
-          {t('setup.title')}
-        </Text>
-        <Text variant="bodySmall" weight="medium" color="onAccent">
-          {t('progress', { done: STEPS.length - openSteps.length, total: STEPS.length })}
-        </Text>
-      </GoldSurface>
+      <GoldCard
+        title={t('setup.title')}
+        subtitle={t('progress', { done: STEPS.length - openSteps.length, total: STEPS.length })}
+      />
       <ListGroup>
         {openSteps.map(({ key, icon, route }) => (
           <ListRow
@@ -45,9 +39,5 @@ const SetupChecklist = ({ setup }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl, borderRadius: radius.card },
-});
 
 export default SetupChecklist;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import BookingRow from '../../bookings/components/BookingRow';
+import { useIsParticipant } from '../../clubs/hooks';
 import AssignmentRow from '../../drills/components/AssignmentRow';
 import UpcomingEntryRow from './UpcomingEntryRow';
 
@@ -9,6 +10,7 @@ import UpcomingEntryRow from './UpcomingEntryRow';
 const UpcomingList = ({ home: { bookings, entries, assignments } }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const hasLanesTab = useIsParticipant();
   const openEntries = entries.filter(
     ({ assignment }) => !assignment || Date.parse(assignment.end) > Date.now(),
   );
@@ -21,7 +23,7 @@ const UpcomingList = ({ home: { bookings, entries, assignments } }) => {
         title={t('upcoming.title')}
         isLarge
         actionLabel={t('actions.seeAll')}
-        onAction={bookings.length > 0 ? openBookings : undefined}
+        onAction={hasLanesTab && bookings.length > 0 ? openBookings : undefined}
       />
       <ListGroup>
         {bookings.map(booking => (

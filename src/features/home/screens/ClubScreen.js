@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetClubOverviewQuery } from '../../../api';
 import { IconButton, QueryView, Screen, Skeleton } from '../../../components';
+import useLiveEvent from '../../../services/useLiveEvent';
 import { useHasRole, useMembership } from '../../clubs/hooks';
 import { formatRoles } from '../../members/roles';
 import ClubFigures from '../components/ClubFigures';
@@ -8,6 +9,7 @@ import ManageSection from '../components/ManageSection';
 import MemberSection from '../components/MemberSection';
 import MembershipCard from '../components/MembershipCard';
 import OpenWorkList from '../components/OpenWorkList';
+import SuspensionNotice from '../components/SuspensionNotice';
 
 const ClubScreen = ({ navigation }) => {
   const { t } = useTranslation('home');
@@ -15,6 +17,15 @@ const ClubScreen = ({ navigation }) => {
   const isOrganizer = useHasRole('organizer');
   const overviewQuery = useGetClubOverviewQuery({ clubId: club.id });
 
+  useLiveEvent('membership.changed', () => overviewQuery.refetch());
+
+  if (status === 'suspended') {
+    return (
+      <Screen title={club.name} isRoot>
+        <SuspensionNotice />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={club.name}
@@ -36,7 +47,7 @@ const ClubScreen = ({ navigation }) => {
       >
         {overview => (
           <>
-            {isOrganizer ? <ClubFigures /> : <MembershipCard />}
+            {isOrganizer ? <ClubFigures key={club.id} /> : <MembershipCard />}
             <OpenWorkList openWork={overview.openWork} />
             <ManageSection />
             <MemberSection overview={overview} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, Text } from '../../../components';
+import { Button, ButtonRow, Card, Text } from '../../../components';
 
 const DATE_ORDERS = ['day_first', 'month_first'];
 
@@ -9,7 +9,7 @@ const DateOrderCard = ({ example, onSelect }) => {
   return (
     <Card isHighlighted>
       <Text variant="subheading">{t('import.dateOrder', { example })}</Text>
-      <Row gap="sm" wrap>
+      <ButtonRow>
         {DATE_ORDERS.map(dateOrder => (
           <Button
             key={dateOrder}
@@ -19,7 +19,7 @@ const DateOrderCard = ({ example, onSelect }) => {
             onPress={() => onSelect(dateOrder)}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useInviteManagedPersonMutation } from '../../../api';
-import { Button, Card, Column, Row, Text, useAction } from '../../../components';
+import { Button, ButtonRow, Card, Column, Text, useAction } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useCurrentClub } from '../../clubs/hooks';
 
@@ -34,7 +34,7 @@ const InvitationCard = ({ member: { id, person, standing, details } }) => {
           {details.isMinor ? t('invitation.juniorHint') : t('invitation.hint')}
         </Text>
       </Column>
-      <Row gap="sm" wrap>
+      <ButtonRow>
         {Boolean(details.email) && (
           <Button
             isCompact
@@ -53,7 +53,7 @@ const InvitationCard = ({ member: { id, person, standing, details } }) => {
           isBusy={isSharing}
           onPress={() => shareInvitation()}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
-import { useHasRole, useIsGuest, useManagedAthletes } from '../../clubs/hooks';
+import { useHasRole, useIsGuest, useIsParticipant, useManagedAthletes } from '../../clubs/hooks';
 
 /** @param {{member: import('../../../api/generated/types').MemberDetail}} props */
 const MemberShortcuts = ({ member }) => {
@@ -14,7 +14,7 @@ const MemberShortcuts = ({ member }) => {
   const managedAthletes = useManagedAthletes();
   const canActForMember =
     useHasRole('organizer') || managedAthletes.some(({ id }) => id === userId);
-  const canMessage = !isSelf && managedAthletes.length > 0 && member.standing?.hasLogin !== false;
+  const canMessage = useIsParticipant() && !isSelf && member.standing?.hasLogin !== false;
 
   return (
     <ListGroup>

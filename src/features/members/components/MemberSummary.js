@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, CountBadge, ListGroup, ListRow, StatStrip } from '../../../components';
-import { ThemeProvider } from '../../../theme';
+import { CountBadge, DarkCard, ListGroup, ListRow, StatStrip } from '../../../components';
 import { formatNumber } from '../../../utils/numbers';
 import InviteEveryoneRow from './InviteEveryoneRow';
 
@@ -11,21 +10,19 @@ const MemberSummary = ({ summary }) => {
   const navigation = useNavigation();
   return (
     <>
-      <ThemeProvider mode="dark">
-        <Card>
-          <StatStrip
-            stats={[
-              {
-                label: t('list.title'),
-                value: formatNumber(summary.memberCount),
-                color: 'accentText',
-              },
-              { label: t('filters.juniors'), value: formatNumber(summary.juniorCount) },
-              { label: t('filters.without_login'), value: formatNumber(summary.withoutLoginCount) },
-            ]}
-          />
-        </Card>
-      </ThemeProvider>
+      <DarkCard>
+        <StatStrip
+          stats={[
+            {
+              label: t('list.title'),
+              value: formatNumber(summary.memberCount),
+              color: 'accentText',
+            },
+            { label: t('filters.juniors'), value: formatNumber(summary.juniorCount) },
+            { label: t('filters.without_login'), value: formatNumber(summary.withoutLoginCount) },
+          ]}
+        />
+      </DarkCard>
       <ListGroup>
         {summary.guardianRequestCount > 0 && (
           <ListRow

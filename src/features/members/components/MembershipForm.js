@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMembershipMutation } from '../../../api';
 import { ChipField, DateField, FormScreen, useApiForm, useToast } from '../../../components';
+import ChoiceField from '../../../components/forms/ChoiceField';
 import { yup } from '../../../utils/validation';
-import { rolesSchema } from '../roles';
-import RolesField from './RolesField';
+import { listRoleOptions, rolesSchema } from '../roles';
 
 const STATUSES = ['active', 'suspended', 'guest'];
 
@@ -35,7 +35,13 @@ const MembershipForm = ({ member }) => {
 
   return (
     <FormScreen form={form} title={t('membership.title')} subtitle={member.person.name}>
-      <RolesField control={form.control} hasLogin={member.standing?.hasLogin} />
+      <ChoiceField
+        control={form.control}
+        name="roles"
+        label={t('membership.roles')}
+        options={listRoleOptions({ hasLogin: member.standing?.hasLogin })}
+        isMultiple
+      />
       <ChipField
         control={form.control}
         name="status"

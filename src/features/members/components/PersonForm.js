@@ -16,7 +16,7 @@ import BirthDateField from '../../auth/components/BirthDateField';
 import FullNameField from '../../auth/components/FullNameField';
 import { useCurrentClub } from '../../clubs/hooks';
 import { profileSchema } from '../../profile/profileForm';
-import { listAssignableRoles, rolesSchema } from '../roles';
+import { listRoleOptions, rolesSchema } from '../roles';
 
 const schema = profileSchema.shape({ roles: rolesSchema, contactEmail: buildEmailSchema() });
 
@@ -75,7 +75,7 @@ const PersonForm = ({ member }) => {
           control={control}
           name="roles"
           label={t('membership.roles')}
-          options={listAssignableRoles(false).map(value => ({ value, label: t(`roles.${value}`) }))}
+          options={listRoleOptions({ hasLogin: false })}
           isMultiple
         />
       )}
@@ -85,7 +85,13 @@ const PersonForm = ({ member }) => {
         hint={t('person.emailHint')}
         autoComplete="off"
       />
-      <TextField control={control} name="phone" label={t('person.phone')} inputMode="tel" />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('person.phone')}
+        inputMode="tel"
+        autoComplete="off"
+      />
       <TextField
         control={control}
         name="emergencyContactName"

@@ -17,8 +17,6 @@ const MemberDetailScreen = ({ navigation, route }) => {
   const isSelf = useMembership().id === membershipId;
   const memberQuery = useGetMemberQuery({ membershipId });
 
-  const editPerson = () => navigation.navigate('PersonForm', { membershipId });
-
   return (
     <Screen
       title={isSelf ? t('clubs:switcher.ownMembership') : t('detail.title')}
@@ -41,10 +39,7 @@ const MemberDetailScreen = ({ navigation, route }) => {
             <MemberShortcuts member={member} />
             {member.details && (
               <>
-                <ContactDetails
-                  details={member.details}
-                  onEdit={member.canEditPerson ? editPerson : undefined}
-                />
+                <ContactDetails member={member} />
                 <MemberFamily member={member} />
               </>
             )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetMemberSummaryQuery, useListMembersInfiniteQuery } from '../../../api';
 import {
   ChipBar,
+  combineRefetch,
   EmptyState,
   Gutter,
   IconButton,
@@ -73,7 +74,7 @@ const MemberListScreen = ({ navigation }) => {
         onChange={setFilterKey}
       />
       <QueryList
-        query={membersQuery}
+        query={isOrganizer ? combineRefetch(membersQuery, summaryQuery) : membersQuery}
         header={summary?.memberCount > 1 && <MemberSummary summary={summary} />}
         renderItem={({ item }) => (
           <MemberRow

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import MemberLoader from '../components/MemberLoader';
+import { useGetMemberQuery } from '../../../api';
+import { QueryScreen } from '../../../components';
 import MembershipForm from '../components/MembershipForm';
 
 const MembershipFormScreen = ({ route }) => {
   const { t } = useTranslation('members');
+  const memberQuery = useGetMemberQuery({ membershipId: route.params.membershipId });
   return (
-    <MemberLoader membershipId={route.params.membershipId} title={t('membership.title')}>
+    <QueryScreen query={memberQuery} title={t('membership.title')}>
       {member => <MembershipForm member={member} />}
-    </MemberLoader>
+    </QueryScreen>
   );
 };
 

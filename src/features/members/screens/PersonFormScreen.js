@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import MemberLoader from '../components/MemberLoader';
+import { useGetMemberQuery } from '../../../api';
+import { QueryScreen } from '../../../components';
 import PersonForm from '../components/PersonForm';
 
 const PersonFormScreen = ({ route }) => {
   const { t } = useTranslation('members');
   const membershipId = route.params?.membershipId;
+  const memberQuery = useGetMemberQuery({ membershipId }, { skip: !membershipId });
+
   if (!membershipId) {
     return <PersonForm />;
   }
   return (
-    <MemberLoader membershipId={membershipId} title={t('detail.personal')}>
+    <QueryScreen query={memberQuery} title={t('detail.personal')}>
       {member => <PersonForm member={member} />}
-    </MemberLoader>
+    </QueryScreen>
   );
 };
 

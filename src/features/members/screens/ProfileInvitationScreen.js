@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useGetProfileInvitationQuery } from '../../../api';
 import { getErrorMessage } from '../../../api/errors';
-import { EmptyState, GoldSurface, QueryView, Screen, Skeleton, Text } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import {
+  EmptyState,
+  GoldCard,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Skeleton,
+} from '../../../components';
 import ClaimOptions from '../components/ClaimOptions';
 
 const ProfileInvitationScreen = ({ route }) => {
@@ -14,11 +19,13 @@ const ProfileInvitationScreen = ({ route }) => {
   if (invitationQuery.error?.code === 'invalid_profile_invitation') {
     return (
       <Screen title={t('claim.title')}>
-        <EmptyState
-          icon="link-variant-off"
-          title={t('claim.invalid')}
-          message={getErrorMessage(invitationQuery.error)}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="link-variant-off"
+            title={t('claim.invalid')}
+            message={getErrorMessage(invitationQuery.error)}
+          />
+        </ScrollContent>
       </Screen>
     );
   }
@@ -27,17 +34,11 @@ const ProfileInvitationScreen = ({ route }) => {
       <QueryView query={invitationQuery} skeleton={<Skeleton cardHeights={[130]} rowCount={2} />}>
         {invitation => (
           <>
-            <GoldSurface style={styles.header}>
-              <Text variant="label" color="onAccent">
-                {t('claim.profileOf')}
-              </Text>
-              <Text variant="title" color="onAccent">
-                {invitation.personName}
-              </Text>
-              <Text weight="medium" color="onAccent">
-                {invitation.clubName}
-              </Text>
-            </GoldSurface>
+            <GoldCard
+              label={t('claim.profileOf')}
+              title={invitation.personName}
+              subtitle={invitation.clubName}
+            />
             <ClaimOptions key={token} token={token} invitation={invitation} />
           </>
         )}
@@ -45,14 +46,5 @@ const ProfileInvitationScreen = ({ route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  header: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
-    borderRadius: radius.card,
-  },
-});
 
 export default ProfileInvitationScreen;

@@ -10,7 +10,6 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { sizes } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
@@ -76,7 +75,7 @@ const InvitationCard = ({ messageId, invitation, onOpenMenu, onShowAnswers, styl
             variant="secondary"
             label={t('invitation.showAnswers')}
             onPress={onShowAnswers}
-            style={styles.button}
+            isCompact
           />
         )}
       </Column>
@@ -86,7 +85,6 @@ const InvitationCard = ({ messageId, invitation, onOpenMenu, onShowAnswers, styl
 
 const styles = StyleSheet.create({
   section: { padding: CARD_PADDING },
-  button: { minHeight: sizes.touchTarget },
 });
 
 export default InvitationCard;

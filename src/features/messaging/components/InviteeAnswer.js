@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAnswerTournamentInvitationMutation } from '../../../api';
-import { Button, Column, Row, Text, TextButton, useAction } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { Button, ButtonRow, Column, Row, Text, TextButton, useAction } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
 import AnswerBadge from './AnswerBadge';
 
@@ -35,21 +33,21 @@ const InviteeAnswer = ({ messageId, tournament, invitee: { athlete, answer } }) 
         </Text>
       )}
       {canAnswer && (!answer || isChanging) ? (
-        <Row gap="sm" wrap>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('invitation.decline')}
             isBusy={isDeclining}
             onPress={declineInvitation}
-            style={styles.button}
+            isCompact
           />
           <Button
             label={t('invitation.accept')}
             isBusy={isAccepting}
             onPress={acceptInvitation}
-            style={styles.button}
+            isCompact
           />
-        </Row>
+        </ButtonRow>
       ) : (
         <Row justify="space-between" wrap>
           <AnswerBadge answer={answer} />
@@ -61,14 +59,5 @@ const InviteeAnswer = ({ messageId, tournament, invitee: { athlete, answer } }) 
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  button: {
-    flexGrow: 1,
-    minWidth: '45%',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-  },
-});
 
 export default InviteeAnswer;

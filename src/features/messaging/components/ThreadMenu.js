@@ -1,15 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetThreadMutedMutation } from '../../../api';
-import {
-  ActionSheet,
-  Avatar,
-  IconButton,
-  ListRow,
-  Sheet,
-  useAction,
-  VirtualList,
-} from '../../../components';
+import { Avatar, ListRow, MenuButton, Sheet, useAction, VirtualList } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import useBlockAction from '../../moderation/useBlockAction';
 import useUnblockAction from '../../moderation/useUnblockAction';
@@ -23,7 +15,7 @@ const renderParticipant = ({ item }) => (
 const ThreadMenu = ({ thread }) => {
   const { t } = useTranslation('messaging');
   const { id: threadId, isMuted, counterpart, isCounterpartBlocked, participants } = thread;
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isListOpen, setIsListOpen] = useState(false);
   const [setThreadMuted] = useSetThreadMutedMutation();
   const blockAction = useBlockAction(counterpart);
   const unblockAction = useUnblockAction(counterpart);
@@ -31,13 +23,12 @@ const ThreadMenu = ({ thread }) => {
     () => setThreadMuted({ threadId, body: { isMuted: !isMuted } }).unwrap(),
     { successMessage: isMuted ? t('menu.unmuted') : t('list.muted') },
   );
-  const closeSheet = () => setOpenSheet(null);
 
   const actions = [
     participants.length > 2 && {
       icon: 'account-group-outline',
       title: t('menu.participants'),
-      onPress: () => setOpenSheet('participants'),
+      onPress: () => setIsListOpen(true),
     },
     isMuted
       ? { icon: 'bell-outline', title: t('menu.unmute'), onPress: toggleMute }
@@ -52,20 +43,9 @@ const ThreadMenu = ({ thread }) => {
 
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('actions.more')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={getThreadTitle(thread)}
-          actions={actions.filter(Boolean)}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'participants' && (
-        <Sheet title={t('menu.participants')} onClose={closeSheet} isFullHeight>
+      <MenuButton title={getThreadTitle(thread)} actions={actions} />
+      {isListOpen && (
+        <Sheet title={t('menu.participants')} onClose={() => setIsListOpen(false)} isFullHeight>
           <VirtualList items={participants} renderItem={renderParticipant} />
         </Sheet>
       )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useResolveContentReportMutation } from '../../../api';
-import { Button, Row, useAction } from '../../../components';
+import { Button, ButtonRow, useAction } from '../../../components';
 
 /** @param {{report: import('../../../api/generated/types').ContentReport}} props */
 const ReportActions = ({ report }) => {
@@ -25,27 +24,21 @@ const ReportActions = ({ report }) => {
   });
 
   return (
-    <Row gap="sm">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('queue.dismiss')}
         isBusy={isDismissing}
         onPress={dismissReport}
-        style={styles.button}
       />
       <Button
         variant="danger"
         label={t('actions.remove')}
         isBusy={isRemoving}
         onPress={removeContent}
-        style={styles.button}
       />
-    </Row>
+    </ButtonRow>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
 
 export default ReportActions;

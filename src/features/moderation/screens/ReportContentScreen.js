@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useReportContentMutation } from '../../../api';
 import { Banner, FormScreen, TextField, useApiForm, useToast } from '../../../components';
+import ChoiceField from '../../../components/forms/ChoiceField';
 import { yup } from '../../../utils/validation';
-import ReasonField from '../components/ReasonField';
 
 const MAX_NOTE_LENGTH = 500;
 const MESSAGE_REASONS = ['harassment', 'inappropriate', 'spam', 'other'];
@@ -17,6 +17,7 @@ const ReportContentScreen = ({ navigation, route }) => {
   const { t } = useTranslation('moderation');
   const showToast = useToast();
   const { messageId, productId } = route.params ?? {};
+  const reasons = productId ? LISTING_REASONS : MESSAGE_REASONS;
   const [reportContent] = useReportContentMutation();
   const form = useApiForm({
     schema,
@@ -35,10 +36,11 @@ const ReportContentScreen = ({ navigation, route }) => {
       submitLabel={t('report.submit')}
     >
       <Banner message={t('report.notice')} />
-      <ReasonField
+      <ChoiceField
         control={form.control}
         name="reason"
-        reasons={productId ? LISTING_REASONS : MESSAGE_REASONS}
+        label={t('report.reason')}
+        options={reasons.map(value => ({ value, label: t(`reasons.${value}`) }))}
       />
       <TextField control={form.control} name="note" label={t('report.note')} multiline />
     </FormScreen>

@@ -1,24 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useArchiveClubMutation } from '../../../api';
-import { Button, Card, Column, Text, TextButton, useAction } from '../../../components';
+import { Button, Card, Column, Text, TextButton } from '../../../components';
 import { switchClub } from '../../clubs/clubsSlice';
+import useArchiveClub from '../../clubs/useArchiveClub';
 
 /** The two ways to release a club whose only organizer wants to leave. */
 const SoleOrganizerCard = ({ club }) => {
   const { t } = useTranslation('privacy');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [archiveClub] = useArchiveClubMutation();
-  const [confirmArchive, isArchiving] = useAction(() => archiveClub({ clubId: club.id }).unwrap(), {
-    confirmation: {
-      title: t('organizer.archiveTitle', { club: club.name }),
-      message: t('organizer.archiveMessage'),
-      confirmLabel: t('organizer.archive'),
-      isDestructive: true,
-    },
-  });
+  const [confirmArchive, isArchiving] = useArchiveClub(club);
 
   const openMemberList = () => {
     dispatch(switchClub(club.id));
@@ -36,7 +28,7 @@ const SoleOrganizerCard = ({ club }) => {
       <Column gap="xs">
         <Button label={t('organizer.handOver')} onPress={openMemberList} />
         <TextButton
-          label={t('organizer.archive')}
+          label={t('clubs:settings.archive')}
           color="danger"
           disabled={isArchiving}
           onPress={confirmArchive}

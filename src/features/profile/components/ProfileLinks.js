@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow } from '../../../components';
+import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { useIsGuest, useManagedAthletes } from '../../clubs/hooks';
 
 /** The user's club records, as far as their roles give them any. */
@@ -21,12 +21,15 @@ const ProfileLinks = ({ userId }) => {
   );
 
   return (
-    <ListGroup>
-      {hasOwnRecords && renderLink('documents', 'card-account-details', 'Documents', { userId })}
-      {athletes.length > 0 && renderLink('waivers', 'file-sign', 'WaiverList')}
-      {hasOwnRecords && renderLink('results', 'podium', 'AthleteResults', { userId })}
-      {isMember && renderLink('family', 'human-male-female-child', 'Family')}
-    </ListGroup>
+    <>
+      <SectionHeader title={t('links.title')} />
+      <ListGroup>
+        {hasOwnRecords && renderLink('documents', 'card-account-details', 'Documents', { userId })}
+        {athletes.length > 0 && renderLink('waivers', 'file-sign', 'WaiverList')}
+        {hasOwnRecords && renderLink('results', 'podium', 'AthleteResults', { userId })}
+        {isMember && renderLink('family', 'human-male-female-child', 'Family')}
+      </ListGroup>
+    </>
   );
 };
 

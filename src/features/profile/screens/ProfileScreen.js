@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Screen, ScrollContent, SectionHeader } from '../../../components';
+import { ListGroup, ListRow, Screen, ScrollContent } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentUser } from '../../auth/hooks';
 import { useMembership } from '../../clubs/hooks';
@@ -37,8 +37,7 @@ const ProfileScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('Settings')}
           />
         </ListGroup>
-        <SectionHeader title={t('links.title')} />
-        <ProfileLinks userId={user.id} />
+        {membership.status !== 'suspended' && <ProfileLinks userId={user.id} />}
       </ScrollContent>
     </Screen>
   );

@@ -15,7 +15,7 @@ const ChartCard = ({ label, value, caption, interval, stats, children }) => {
             {t(`intervals.${interval}`)}
           </Text>
         </Row>
-        <Text variant="display" isNumeric>
+        <Text variant="display" isNumeric numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -31,6 +31,7 @@ const ReportFilters = ({ filters, hasDiscipline, hasSource, onChange }) => {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.content}
     >

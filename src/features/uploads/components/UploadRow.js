@@ -9,7 +9,7 @@ const UploadRow = ({ upload, onRemove }) => {
   const { t } = useTranslation('uploads');
   const [isViewing, setIsViewing] = useState(false);
   const thumbnail = upload.contentType.startsWith('image/') ? (
-    <Image source={{ uri: upload.url }} style={styles.thumbnail} />
+    <Image source={{ uri: upload.url }} resizeMethod="resize" style={styles.thumbnail} />
   ) : (
     <IconTile icon="file-pdf-box" />
   );

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Column, IconTile, Text } from '../../../components';
-import HeroCard from '../../documents/components/HeroCard';
+import { Column, DarkCard, IconTile, Text } from '../../../components';
 
 const WaiverSummaryCard = ({ pendingCount }) => {
   const { t } = useTranslation('waivers');
   const isComplete = pendingCount === 0;
   return (
-    <HeroCard>
+    <DarkCard hasRings>
       <IconTile
         icon={isComplete ? 'check-decagram' : 'draw'}
         tone={isComplete ? 'success' : 'accent'}
@@ -19,7 +18,7 @@ const WaiverSummaryCard = ({ pendingCount }) => {
           {isComplete ? t('list.completeMessage') : t('list.pendingMessage')}
         </Text>
       </Column>
-    </HeroCard>
+    </DarkCard>
   );
 };
 

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateWaiverTemplateMutation } from '../../../api';
-import { ActionSheet, IconButton, useAction } from '../../../components';
+import { MenuButton, useAction } from '../../../components';
 
 /** @param {{template: import('../../../api/generated/types').WaiverTemplate}} props */
 const WaiverTemplateMenu = ({ template }) => {
   const { t } = useTranslation('waivers');
   const navigation = useNavigation();
   const [updateTemplate] = useUpdateWaiverTemplateMutation();
-  const [isOpen, setIsOpen] = useState(false);
   const templateId = template.id;
 
   const setArchived = isArchived => updateTemplate({ templateId, body: { isArchived } }).unwrap();
@@ -42,18 +40,7 @@ const WaiverTemplateMenu = ({ template }) => {
         },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('actions.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet title={template.title} actions={actions} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton title={template.title} actions={actions} />;
 };
 
 export default WaiverTemplateMenu;
