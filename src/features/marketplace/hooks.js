@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../../components';
 import { useCurrentUser } from '../auth/hooks';
-import { useActingAthlete, useHasRole } from '../clubs/hooks';
+import { useHasRole, useIsParticipant } from '../clubs/hooks';
 import { selectCart, setCartQuantity } from './cartSlice';
 
 const MAX_CART_PRODUCT_COUNT = 50;
@@ -11,7 +11,7 @@ const MAX_LINE_QUANTITY = 999;
 export const useCanSell = () => useHasRole('seller', 'organizer');
 
 /** A follower only browses, unless they are a guardian. */
-export const useCanOrder = () => Boolean(useActingAthlete());
+export const useCanOrder = () => useIsParticipant();
 
 export const useIsOwnProduct = product => useCurrentUser().id === product.seller.id;
 

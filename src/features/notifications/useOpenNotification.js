@@ -1,4 +1,5 @@
-import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, StackActions, useLinkTo } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useMarkNotificationReadMutation } from '../../api';
@@ -6,11 +7,20 @@ import { useAction, useToast } from '../../components';
 import { selectOwnMemberships, switchClub } from '../clubs/clubsSlice';
 import { useCurrentClub } from '../clubs/hooks';
 
+/** Returns false if a form with unsaved changes stays open to ask first. */
+const closeOpenScreens = navigationContainer => {
+  const isAtFirstScreen = () => navigationContainer.getRootState().index === 0;
+  if (!isAtFirstScreen()) {
+    navigationContainer.dispatch(StackActions.popToTop());
+  }
+  return isAtFirstScreen();
+};
+
 /** Returns `openNotification({link, id?, clubId?})`, which marks it read and opens it in its club. */
 const useOpenNotification = () => {
   const { t } = useTranslation('notifications');
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const navigationContainer = useContext(NavigationContainerRefContext);
   const linkTo = useLinkTo();
   const showToast = useToast();
   const currentClub = useCurrentClub();
@@ -23,11 +33,8 @@ const useOpenNotification = () => {
       showToast(t('formerClub'), 'danger');
       return false;
     }
-    // An open form would otherwise save to the other club. With unsaved changes, it refuses to close.
-    if (navigation.getState().index > 0) {
-      navigation.dispatch(StackActions.popToTop());
-    }
-    if (navigation.getState().index > 0) {
+    // A form that stayed open would save to the other club.
+    if (!closeOpenScreens(navigationContainer)) {
       return false;
     }
     dispatch(switchClub(clubId));

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   BottomBar,
   Button,
-  Column,
-  GoldSurface,
+  GoldCard,
   Icon,
   ScrollContent,
   SectionHeader,
-  Text,
 } from '../../../components';
-import { radius, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { useCurrentClub } from '../../clubs/hooks';
 import PaymentInstructions from '../../payments/components/PaymentInstructions';
@@ -34,17 +30,13 @@ const CheckoutConfirmation = ({ purchase, payment }) => {
   return (
     <>
       <ScrollContent>
-        <GoldSurface style={styles.hero}>
-          <Icon name="check-circle" size={48} color="onAccent" />
-          <Column gap="xs" aria-live="polite">
-            <Text role="heading" variant="title" color="onAccent">
-              {t(`confirmed.${purchase.purpose}`)}
-            </Text>
-            <Text weight="medium" color="onAccent">
-              {t(MESSAGE_KEY_BY_STATUS[payment?.status] ?? 'errors.nothing_to_pay', { amount })}
-            </Text>
-          </Column>
-        </GoldSurface>
+        <GoldCard
+          title={t(`confirmed.${purchase.purpose}`)}
+          subtitle={t(MESSAGE_KEY_BY_STATUS[payment?.status] ?? 'errors.nothing_to_pay', {
+            amount,
+          })}
+          trailing={<Icon name="check-circle" size={52} color="onAccent" />}
+        />
         {payment?.status === 'approved' && (
           <>
             <SectionHeader title={t('payments:instructions.title')} />
@@ -70,9 +62,5 @@ const CheckoutConfirmation = ({ purchase, payment }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  hero: { gap: spacing.lg, padding: 20, borderRadius: radius.card },
-});
 
 export default CheckoutConfirmation;

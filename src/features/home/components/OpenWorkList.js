@@ -7,7 +7,7 @@ const QUEUES = [
   { key: 'documentCount', icon: 'card-account-details-outline', route: 'VerificationQueue' },
   { key: 'guardianRequestCount', icon: 'human-male-child', route: 'Family' },
   { key: 'contentReportCount', icon: 'flag-outline', route: 'ModerationQueue' },
-  { key: 'paymentCount', icon: 'cash-clock', route: 'PaymentList' },
+  { key: 'paymentCount', icon: 'cash-clock', route: 'PaymentList', params: { filter: 'due' } },
   {
     key: 'orderCount',
     icon: 'package-variant',

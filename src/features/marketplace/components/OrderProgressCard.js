@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Column, Rings, Text } from '../../../components';
-import Timeline from '../../../components/display/Timeline';
-import { ThemeProvider } from '../../../theme';
+import { Column, DarkCard, Text, Timeline } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
 import { useCurrentClub } from '../../clubs/hooks';
 import { getOrderStage, listOrderSteps } from '../orderRules';
@@ -20,27 +17,20 @@ const OrderProgressCard = ({ order }) => {
     isPending: !instant,
   }));
   return (
-    <ThemeProvider mode="dark">
-      <Card>
-        <Rings size={240} style={styles.rings} />
-        <Column>
-          <Text role="heading" variant="title">
-            {t(`stages.${getOrderStage(order)}`)}
+    <DarkCard hasRings>
+      <Column>
+        <Text role="heading" variant="title">
+          {t(`stages.${getOrderStage(order)}`)}
+        </Text>
+        {order.status === 'pending_payment' && (
+          <Text variant="bodySmall" weight="medium" color="warning">
+            {t('order.reservedUntil', { time: formatDateTime(order.reservedUntil, timezone) })}
           </Text>
-          {order.status === 'pending_payment' && (
-            <Text variant="bodySmall" weight="medium" color="warning">
-              {t('order.reservedUntil', { time: formatDateTime(order.reservedUntil, timezone) })}
-            </Text>
-          )}
-        </Column>
-        <Timeline steps={steps} />
-      </Card>
-    </ThemeProvider>
+        )}
+      </Column>
+      <Timeline steps={steps} />
+    </DarkCard>
   );
 };
-
-const styles = StyleSheet.create({
-  rings: { top: -60, right: -80 },
-});
 
 export default OrderProgressCard;

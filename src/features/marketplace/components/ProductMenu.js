@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArchiveProductMutation, useRestoreProductMutation } from '../../../api';
-import { ActionSheet, IconButton, useAction } from '../../../components';
+import { MenuButton, useAction } from '../../../components';
 import { useHasRole } from '../../clubs/hooks';
 import { useCanOrder, useIsOwnProduct } from '../hooks';
 
@@ -13,12 +12,11 @@ const ProductMenu = ({ product }) => {
   const isOwn = useIsOwnProduct(product);
   const isOrganizer = useHasRole('organizer');
   const canOrder = useCanOrder();
-  const [isOpen, setIsOpen] = useState(false);
   const [archiveProduct] = useArchiveProductMutation();
   const [restoreProduct] = useRestoreProductMutation();
   const productId = product.id;
 
-  const [confirmArchiving] = useAction(() => archiveProduct({ productId }).unwrap(), {
+  const [confirmArchive] = useAction(() => archiveProduct({ productId }).unwrap(), {
     confirmation: {
       title: t('menu.archiveTitle'),
       message: t(isOwn ? 'menu.archiveOwnMessage' : 'menu.archiveMessage'),
@@ -27,7 +25,7 @@ const ProductMenu = ({ product }) => {
     },
     successMessage: t('menu.archived'),
   });
-  const [submitRestoring] = useAction(() => restoreProduct({ productId }).unwrap(), {
+  const [restoreListing] = useAction(() => restoreProduct({ productId }).unwrap(), {
     successMessage: t('menu.restored'),
   });
 
@@ -57,26 +55,12 @@ const ProductMenu = ({ product }) => {
             icon: 'archive-outline',
             tone: 'danger',
             title: t('menu.archive'),
-            onPress: confirmArchiving,
+            onPress: confirmArchive,
           }
-        : { icon: 'restore', title: t('menu.restore'), onPress: submitRestoring }),
-  ].filter(Boolean);
+        : { icon: 'restore', title: t('menu.restore'), onPress: restoreListing }),
+  ];
 
-  if (actions.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('actions.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet title={product.title} actions={actions} onClose={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  return <MenuButton title={product.title} actions={actions} />;
 };
 
 export default ProductMenu;

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, GoldSurface, QrCode, Text } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import { Column, GoldCard, QrCode, Text } from '../../../components';
 import { formatInviteCode } from '../../clubs/inviteCode';
 
 /** @param {{club: import('../../../api/generated/types').ManagedClub}} props */
 const InviteCodeCard = ({ club }) => {
   const { t } = useTranslation('members');
   return (
-    <GoldSurface ringSize={380} style={styles.card}>
+    <GoldCard ringSize={380}>
       <QrCode value={club.inviteUrl} label={t('invite.qrCode')} size={148} />
       <Column align="center">
         <Text variant="label" color="onAccent">
@@ -21,17 +20,11 @@ const InviteCodeCard = ({ club }) => {
           {t('invite.codeHint')}
         </Text>
       </Column>
-    </GoldSurface>
+    </GoldCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
-    borderRadius: radius.card,
-  },
   code: { fontSize: 34, letterSpacing: 2 },
 });
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row, Sheet, Text } from '../../../components';
+import { Button, ButtonRow, Sheet, Text } from '../../../components';
 import { useHasRole } from '../../clubs/hooks';
 import BalanceEntrySheet from './BalanceEntrySheet';
 import PaymentInstructions from './PaymentInstructions';
@@ -17,13 +16,12 @@ const BalanceActions = ({ account }) => {
   if (isOrganizer) {
     return (
       <>
-        <Row>
+        <ButtonRow>
           <Button
             icon="plus"
             label={t('entryForm.top_up.action')}
             disabled={!account.canTopUp}
             onPress={() => setEntryKind('top_up')}
-            style={styles.button}
           />
           <Button
             variant="secondary"
@@ -31,9 +29,8 @@ const BalanceActions = ({ account }) => {
             label={t('entryForm.payout.action')}
             disabled={account.balanceCents === 0}
             onPress={() => setEntryKind('payout')}
-            style={styles.button}
           />
-        </Row>
+        </ButtonRow>
         {entryKind && (
           <BalanceEntrySheet
             account={account}
@@ -66,9 +63,5 @@ const BalanceActions = ({ account }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
-});
 
 export default BalanceActions;

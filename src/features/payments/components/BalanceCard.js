@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, GoldSurface, Icon, Row, Text } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import { Column, GoldCard, Icon, Row, Text } from '../../../components';
 import { sumValues } from '../../../utils/arrays';
 import { formatMoney } from '../../../utils/money';
 import { getPersonName } from '../../../utils/people';
@@ -17,7 +16,7 @@ const BalanceCard = ({ account }) => {
       .map(payment => payment.amountCents),
   );
   return (
-    <GoldSurface style={styles.card}>
+    <GoldCard ringSize={290}>
       <Column gap="xs" accessible>
         <Text variant="label" color="onAccent">
           {t('balance.available')}
@@ -37,12 +36,11 @@ const BalanceCard = ({ account }) => {
           </Text>
         )}
       </Row>
-    </GoldSurface>
+    </GoldCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xl, padding: 20, borderRadius: radius.card },
   name: { flex: 1 },
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetBalanceQuery, useListBalanceEntriesInfiniteQuery } from '../../../api';
 import {
+  combineRefetch,
   ListGroup,
   ListRow,
   QueryList,
@@ -9,7 +10,6 @@ import {
   SectionHeader,
   Skeleton,
 } from '../../../components';
-import combineRefetch from '../../../components/query/combineRefetch';
 import { useCurrentClub } from '../../clubs/hooks';
 import BalanceActions from './BalanceActions';
 import BalanceCard from './BalanceCard';

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetPaymentTotalsQuery, useListPaymentsInfiniteQuery } from '../../../api';
-import { ChipBar, EmptyState, QueryList } from '../../../components';
-import SearchBar from '../../../components/controls/SearchBar';
-import combineRefetch from '../../../components/query/combineRefetch';
+import { ChipBar, combineRefetch, EmptyState, QueryList, SearchBar } from '../../../components';
 import { useCurrentClub } from '../../clubs/hooks';
 import { PURPOSE_ICONS } from '../purchases';
 import PaymentRow from './PaymentRow';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetPaymentTotalsQuery, useListBalancesInfiniteQuery } from '../../../api';
 import {
   Avatar,
+  combineRefetch,
   EmptyState,
   Gutter,
   ListRow,
@@ -11,7 +12,6 @@ import {
   SearchInput,
   Text,
 } from '../../../components';
-import combineRefetch from '../../../components/query/combineRefetch';
 import { formatMoney } from '../../../utils/money';
 import { getPersonName } from '../../../utils/people';
 import { useCurrentClub } from '../../clubs/hooks';
@@ -51,7 +51,7 @@ const MemberBalanceList = () => {
           )
         }
         renderItem={renderPerson}
-        emptyState={<EmptyState icon="magnify" title={t('common:states.noMatches')} />}
+        emptyState={<EmptyState icon="magnify" title={t('states.noMatches')} />}
       />
     </>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, ListRow, SectionHeader, Text } from '../../../components';
-import Timeline from '../../../components/display/Timeline';
+import { Card, Column, ListRow, SectionHeader, Text, Timeline } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -28,7 +27,7 @@ const PaymentDetails = ({ payment, hasInstructions }) => {
   return (
     <>
       <Column gap="sm" align="center" style={styles.amount}>
-        <Text variant="display" isNumeric>
+        <Text variant="display" isNumeric numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(payment.amountCents, club)}
         </Text>
         <PaymentBadge payment={payment} hasAmount={false} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, StatStrip } from '../../../components';
-import { ThemeProvider } from '../../../theme';
+import { DarkCard, StatStrip } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { useCurrentClub } from '../../clubs/hooks';
 
@@ -18,11 +17,9 @@ const PaymentTotalsCard = ({ totals, fieldNames }) => {
     color: index === 0 ? 'accentText' : 'text',
   }));
   return (
-    <ThemeProvider mode="dark">
-      <Card>
-        <StatStrip stats={stats} />
-      </Card>
-    </ThemeProvider>
+    <DarkCard>
+      <StatStrip stats={stats} />
+    </DarkCard>
   );
 };
 

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconButton, Row, Text } from '../../../components';
-import StackedBarChart from '../../../components/charts/StackedBarChart';
-import { ThemeProvider } from '../../../theme';
+import { Column, DarkCard, IconButton, Row, StackedBarChart, Text } from '../../../components';
 import { addToDate, formatDate, formatDateRange, getToday } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
@@ -26,49 +24,47 @@ const SalesCard = ({ report, period, onDateChange }) => {
   }));
 
   return (
-    <ThemeProvider mode="dark">
-      <Card>
-        <Row gap="sm" align="flex-start">
-          <Column flex={1} accessible>
-            <Text variant="label" color="textMuted">
-              {formatPeriodName(period, report)}
-            </Text>
-            <Text variant="title" color="accentText" isNumeric>
-              {formatMoney(report.heldByClubCents + report.heldBySellerCents, club)}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {joinDetails(
-                t('sales.orderCount', { count: report.orderCount }),
-                report.refundedCents > 0 &&
-                  t('sales.refunded', { amount: formatMoney(report.refundedCents, club) }),
-              )}
-            </Text>
-          </Column>
-          <IconButton
-            icon="chevron-left"
-            label={t('sales.previous')}
-            onPress={() => onDateChange(addToDate(report.startDate, -1))}
-          />
-          <IconButton
-            icon="chevron-right"
-            label={t('sales.next')}
-            disabled={report.endDate >= getToday(club.timezone)}
-            onPress={() => onDateChange(addToDate(report.endDate, 1))}
-          />
-        </Row>
-        {report.orderCount > 0 && (
-          <StackedBarChart
-            label={t('sections.sales')}
-            data={bars}
-            series={[
-              { label: t('payments:methods.balance'), color: 'accent' },
-              { label: t('sales.manual'), color: 'info' },
-            ]}
-            formatValue={cents => formatMoney(cents, club, { isShort: true })}
-          />
-        )}
-      </Card>
-    </ThemeProvider>
+    <DarkCard>
+      <Row gap="sm" align="flex-start">
+        <Column flex={1} accessible>
+          <Text variant="label" color="textMuted">
+            {formatPeriodName(period, report)}
+          </Text>
+          <Text variant="title" color="accentText" isNumeric>
+            {formatMoney(report.heldByClubCents + report.heldBySellerCents, club)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              t('sales.orderCount', { count: report.orderCount }),
+              report.refundedCents > 0 &&
+                t('sales.refunded', { amount: formatMoney(report.refundedCents, club) }),
+            )}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-left"
+          label={t('sales.previous')}
+          onPress={() => onDateChange(addToDate(report.startDate, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('sales.next')}
+          disabled={report.endDate >= getToday(club.timezone)}
+          onPress={() => onDateChange(addToDate(report.endDate, 1))}
+        />
+      </Row>
+      {report.orderCount > 0 && (
+        <StackedBarChart
+          label={t('sections.sales')}
+          data={bars}
+          series={[
+            { label: t('payments:methods.balance'), color: 'accent' },
+            { label: t('sales.manual'), color: 'info' },
+          ]}
+          formatValue={cents => formatMoney(cents, club, { isShort: true })}
+        />
+      )}
+    </DarkCard>
   );
 };
 

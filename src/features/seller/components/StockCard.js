@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CARD_PADDING, ListGroup, ListRow, StatStrip } from '../../../components';
-import { ThemeProvider } from '../../../theme';
+import { CARD_PADDING, DarkCard, Divider, ListRow, StatStrip } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { formatNumber } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -24,24 +23,23 @@ const StockCard = ({ product }) => {
     },
   ];
   return (
-    <ThemeProvider mode="dark">
-      <ListGroup>
-        <ListRow
-          leading={<ProductImage url={product.imageUrl} size={60} />}
-          title={product.title}
-          subtitle={joinDetails(
-            formatMoney(product.priceCents, club),
-            product.isLowStock && t('filters.low_stock'),
-          )}
-          onPress={() =>
-            navigation.navigate('ProductDetail', { productId: product.id }, { pop: true })
-          }
-        />
-        <View style={styles.stats}>
-          <StatStrip stats={stats} />
-        </View>
-      </ListGroup>
-    </ThemeProvider>
+    <DarkCard isFlush>
+      <ListRow
+        leading={<ProductImage url={product.imageUrl} size={60} />}
+        title={product.title}
+        subtitle={joinDetails(
+          formatMoney(product.priceCents, club),
+          product.isLowStock && t('filters.low_stock'),
+        )}
+        onPress={() =>
+          navigation.navigate('ProductDetail', { productId: product.id }, { pop: true })
+        }
+      />
+      <Divider isInset />
+      <View style={styles.stats}>
+        <StatStrip stats={stats} />
+      </View>
+    </DarkCard>
   );
 };
 

@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useGetInventoryItemQuery, useListStockAdjustmentsInfiniteQuery } from '../../../api';
 import {
   Button,
+  ButtonRow,
+  combineRefetch,
   QueryList,
   QueryView,
-  Row,
   Screen,
   SectionHeader,
   Skeleton,
   Text,
 } from '../../../components';
-import combineRefetch from '../../../components/query/combineRefetch';
 import AdjustmentRow from '../components/AdjustmentRow';
 import AdjustmentSheet from '../components/AdjustmentSheet';
 import StockCard from '../components/StockCard';
@@ -28,19 +27,14 @@ const InventoryScreen = ({ route }) => {
   const product = itemQuery.currentData;
 
   const footer = product && (
-    <Row>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('adjust.correction.action')}
         onPress={() => setReason('correction')}
-        style={styles.button}
       />
-      <Button
-        label={t('adjust.restock.action')}
-        onPress={() => setReason('restock')}
-        style={styles.button}
-      />
-    </Row>
+      <Button label={t('adjust.restock.action')} onPress={() => setReason('restock')} />
+    </ButtonRow>
   );
 
   return (
@@ -68,9 +62,5 @@ const InventoryScreen = ({ route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
 
 export default InventoryScreen;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetProductQuery } from '../../../api';
-import { QueryView, Screen } from '../../../components';
+import { QueryScreen } from '../../../components';
 import ProductForm from '../components/ProductForm';
 
 const ProductFormScreen = ({ route }) => {
@@ -8,14 +8,14 @@ const ProductFormScreen = ({ route }) => {
   const productId = route.params?.productId;
   const productQuery = useGetProductQuery({ productId }, { skip: !productId });
 
-  if (productId && !productQuery.currentData) {
-    return (
-      <Screen title={t('productForm.edit')}>
-        <QueryView query={productQuery} />
-      </Screen>
-    );
+  if (!productId) {
+    return <ProductForm />;
   }
-  return <ProductForm key={productId} product={productQuery.currentData} />;
+  return (
+    <QueryScreen query={productQuery} title={t('productForm.edit')}>
+      {product => <ProductForm key={product.id} product={product} />}
+    </QueryScreen>
+  );
 };
 
 export default ProductFormScreen;
