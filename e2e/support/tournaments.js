@@ -61,7 +61,6 @@ module.exports = {
   addGuestEntries,
   buildDemoTournamentLink,
   buildEmptyTournamentOptions,
-  createTournament,
   publishTournament,
   registerAthlete,
 };

@@ -2,7 +2,7 @@
 import i18n from '../../i18n';
 import { joinDetails } from '../../utils/text';
 
-export const formatDistance = distanceMeters =>
+const formatDistance = distanceMeters =>
   distanceMeters
     ? i18n.t('bookings:distance.meters', { meters: distanceMeters })
     : i18n.t('bookings:distance.other');

@@ -24,7 +24,11 @@ const formatStart = (start, timezone) =>
     : formatDateTime(start, timezone);
 
 const describeAssignment = ({ relayNumber, start, laneName }, timezone) =>
-  joinDetails(i18n.t('checkIn:relay', { relayNumber }), formatStart(start, timezone), laneName);
+  joinDetails(
+    i18n.t('tournaments:relay', { number: relayNumber }),
+    formatStart(start, timezone),
+    laneName,
+  );
 
 /** Today's entries and bookings as `{key, icon, title, detail, screen, params}`. */
 export const listActivities = ({ entries, bookings }, timezone) => [

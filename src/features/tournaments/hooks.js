@@ -1,11 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useThrottledCallback } from 'use-debounce';
 import { api, useGetTournamentScheduleQuery } from '../../api';
 import useLiveEvent from '../../services/useLiveEvent';
-import { switchClub } from '../clubs/clubsSlice';
-import { useCurrentClub } from '../clubs/hooks';
 import useTournamentRoom from '../live/useTournamentRoom';
 import useScoreEntryPrefetch from '../scoring/useScoreEntryPrefetch';
 
@@ -44,18 +40,4 @@ export const useOfflinePrefetch = (tournamentId, tournament) => {
   const hasEntry = tournament?.viewerEntries.length > 0;
   useGetTournamentScheduleQuery({ tournamentId }, { skip: !isOfficial && !hasEntry });
   useScoreEntryPrefetch(tournamentId, isOfficial);
-};
-
-/** A link can lead to a tournament of another of the user's clubs, which then becomes current. */
-export const useHostClub = tournament => {
-  const dispatch = useDispatch();
-  const isFocused = useIsFocused();
-  const currentClubId = useCurrentClub()?.id;
-  const hostClubId = tournament?.clubId;
-
-  useEffect(() => {
-    if (isFocused && hostClubId && hostClubId !== currentClubId) {
-      dispatch(switchClub(hostClubId));
-    }
-  }, [dispatch, isFocused, hostClubId, currentClubId]);
 };

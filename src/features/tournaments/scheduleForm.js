@@ -9,7 +9,7 @@ const DEFAULT_MATCH_MINUTES = 60;
 const DEFAULT_CHANGEOVER_MINUTES = 15;
 
 export const scheduleSchema = yup.object({
-  laneIds: yup.array().min(1, buildMessage('tournaments:scheduleForm.noLaneSelected')),
+  laneIds: yup.array().min(1, buildMessage('range:lanes.noneSelected')),
   windows: yup.array(
     yup.object({
       endsAt: yup

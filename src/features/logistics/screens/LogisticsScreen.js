@@ -52,7 +52,7 @@ const LogisticsScreen = ({ navigation, route }) => {
             message={t('emptyMessage')}
             actionIcon="playlist-plus"
             actionLabel={t('addStarter')}
-            onAction={addStarterItems}
+            onAction={checklist?.isOrganizer ? addStarterItems : undefined}
           />
         }
       />

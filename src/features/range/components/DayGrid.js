@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChipBar, Gutter, StatStrip } from '../../../components';
-import { ThemeProvider } from '../../../theme';
+import { ChipBar, DarkCard, Gutter, StatStrip } from '../../../components';
 import { formatNumber, formatPercent } from '../../../utils/numbers';
 import { filterByDistance } from '../../bookings/distances';
 import LaneGrid from '../../bookings/grid/LaneGrid';
@@ -32,21 +31,19 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
 
   const header = (
     <Gutter>
-      <ThemeProvider mode="dark">
-        <Card>
-          <StatStrip
-            stats={[
-              {
-                label: t('day.occupancy'),
-                value: formatPercent(day.occupancy),
-                color: 'accentText',
-              },
-              { label: t('day.bookings'), value: formatNumber(day.bookingCount) },
-              { label: t('day.noShows'), value: formatNumber(day.noShowCount) },
-            ]}
-          />
-        </Card>
-      </ThemeProvider>
+      <DarkCard>
+        <StatStrip
+          stats={[
+            {
+              label: t('day.occupancy'),
+              value: formatPercent(day.occupancy),
+              color: 'accentText',
+            },
+            { label: t('day.bookings'), value: formatNumber(day.bookingCount) },
+            { label: t('day.noShows'), value: formatNumber(day.noShowCount) },
+          ]}
+        />
+      </DarkCard>
       {filter.options.length > 1 && (
         <ChipBar
           isInset

@@ -15,7 +15,7 @@ import {
   useToast,
 } from '../../../components';
 import { formatDate, getToday } from '../../../utils/dates';
-import { buildNameSchema, yup } from '../../../utils/validation';
+import { buildMessage, buildNameSchema, yup } from '../../../utils/validation';
 import useBookingCancellationConsent from '../../bookings/useBookingCancellationConsent';
 import { useCurrentClub } from '../../clubs/hooks';
 import { END_OF_DAY, START_OF_DAY, toEndTime } from '../clockTimes';
@@ -32,7 +32,10 @@ const DEFAULT_VALUES = {
   laneIds: [],
 };
 
-const schema = yup.object({ title: buildNameSchema(), laneIds: yup.array().min(1) });
+const schema = yup.object({
+  title: buildNameSchema(),
+  laneIds: yup.array().min(1, buildMessage('range:lanes.noneSelected')),
+});
 
 const toRequestBody = ({ isAllDay, startsAt, endsAt, ...values }) => ({
   ...values,

@@ -1,17 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { GoldSurface } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import { GoldCard } from '../../../components';
 import TournamentTitle from './TournamentTitle';
 
 /** @param {{tournament: import('../../../api/generated/types').TournamentSummary}} props */
 const TournamentHero = ({ tournament }) => (
-  <GoldSurface ringSize={200} style={styles.hero}>
+  <GoldCard>
     <TournamentTitle tournament={tournament} />
-  </GoldSurface>
+  </GoldCard>
 );
-
-const styles = StyleSheet.create({
-  hero: { padding: spacing.lg, borderRadius: radius.card },
-});
 
 export default TournamentHero;

@@ -47,7 +47,7 @@ const EntryListScreen = ({ navigation, route }) => {
       actions={
         <>
           <IconButton
-            icon="tray-arrow-down"
+            icon="export-variant"
             label={t('actions.exportCsv')}
             disabled={isExporting}
             onPress={() => exportCsv({ tournamentId })}

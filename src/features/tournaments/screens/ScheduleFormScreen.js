@@ -32,8 +32,8 @@ const ScheduleFormScreen = ({ navigation, route }) => {
           message={t('scheduleForm.noLanesMessage', {
             discipline: t(`disciplines.${tournament.discipline}`),
           })}
-          actionLabel={t('scheduleForm.addLanes')}
-          onAction={() => navigation.navigate('LaneForm')}
+          actionLabel={t('range:lanes.add')}
+          onAction={() => navigation.navigate('LaneForm', { shouldGoBack: true })}
         />
       </Screen>
     );

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery } from '../../../api';
 import { QueryView, Screen, Skeleton, UnderlineTabs } from '../../../components';
 import BracketTab from '../../brackets/components/BracketTab';
+import useHostClub from '../../clubs/useHostClub';
 import ResultsTab from '../../results/components/ResultsTab';
 import StandingsTab from '../../results/components/StandingsTab';
 import InfoTab from '../components/detail/InfoTab';
 import PrimaryActionBar from '../components/detail/PrimaryActionBar';
 import TournamentHeader from '../components/detail/TournamentHeader';
 import ScheduleTab from '../components/schedule/ScheduleTab';
-import { useHostClub, useOfflinePrefetch, useTournamentUpdates } from '../hooks';
+import { useOfflinePrefetch, useTournamentUpdates } from '../hooks';
 
 const TABS = {
   info: InfoTab,
@@ -26,7 +27,7 @@ const TournamentDetailScreen = ({ navigation, route }) => {
   const { tournamentId, tab: requestedTab } = route.params;
   const tournamentQuery = useGetTournamentQuery({ tournamentId });
   const tournament = tournamentQuery.currentData;
-  useHostClub(tournament);
+  useHostClub(tournament?.clubId);
   useTournamentUpdates(tournamentId, tournament);
   useOfflinePrefetch(tournamentId, tournament);
 

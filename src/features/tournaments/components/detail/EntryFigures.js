@@ -8,7 +8,7 @@ import { getLaneNumber } from '../../labels';
 import { isUpcoming } from '../../status';
 
 /**
- * The relay, lane, start time and rank of a confirmed entry, as far as they are known.
+ * The relay and lane of a confirmed entry, with its start time until it has a rank.
  *
  * @param {{entry: import('../../../../api/generated/types').Registration}} props
  */
@@ -29,10 +29,11 @@ const EntryFigures = ({ entry, tournament }) => {
       label: t('entry.lane'),
       value: getLaneNumber(assignment.laneName) ?? assignment.laneName,
     },
-    assignment && {
-      label: formatDay(toDate(assignment.start, timezone), timezone),
-      value: formatTime(assignment.start, timezone),
-    },
+    assignment &&
+      !standing?.rank && {
+        label: formatDay(toDate(assignment.start, timezone), timezone),
+        value: formatTime(assignment.start, timezone),
+      },
     standing?.rank && { label: t('entry.rank'), value: standing.rank, color: 'accentText' },
     !assignment &&
       division &&

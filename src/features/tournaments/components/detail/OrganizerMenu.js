@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTournamentMutation, useDuplicateTournamentMutation } from '../../../../api';
-import { ActionSheet, IconButton, useAction } from '../../../../components';
+import { MenuButton, useAction } from '../../../../components';
 import useStatusActions from '../../useStatusActions';
 
 const ACTION_NAMES_BY_STATUS = {
@@ -19,7 +18,6 @@ const DESTRUCTIVE_ACTION_NAMES = ['cancel', 'delete'];
 const OrganizerMenu = ({ tournament }) => {
   const { t } = useTranslation('tournaments');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const [duplicateTournament] = useDuplicateTournamentMutation();
   const [deleteTournament] = useDeleteTournamentMutation();
   const tournamentId = tournament.id;
@@ -61,17 +59,12 @@ const OrganizerMenu = ({ tournament }) => {
   }));
 
   return (
-    <>
-      <IconButton
-        variant="onAccent"
-        icon="dots-horizontal"
-        label={t('menu.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet title={t('menu.title')} actions={menuItems} onClose={() => setIsOpen(false)} />
-      )}
-    </>
+    <MenuButton
+      variant="onAccent"
+      label={t('menu.title')}
+      title={t('menu.title')}
+      actions={menuItems}
+    />
   );
 };
 

@@ -19,7 +19,7 @@ const listShortcuts = (tournament, canInvite) => {
     canInvite &&
       tournament.isRegistrationOpen && { screen: 'NewMessage', icon: 'email-plus-outline' },
     isOfficial && isUpcoming(tournament) && { screen: 'ScoreEntry', icon: 'dialpad' },
-    canOfficiate && { screen: 'ScoreImport', icon: 'file-import-outline' },
+    canOfficiate && { screen: 'ScoreImport', icon: 'table-arrow-up' },
   ].filter(Boolean);
 };
 

@@ -1,5 +1,4 @@
-import { Avatar, ListRow } from '../../../../components';
-import NumberTile from '../../../../components/display/NumberTile';
+import { Avatar, ListRow, NumberTile } from '../../../../components';
 import { getPersonName } from '../../../../utils/people';
 import { joinDetails } from '../../../../utils/text';
 import { formatStartNumber } from '../../labels';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Icon, IconTile, ListRow } from '../../../../components';
-import NumberTile from '../../../../components/display/NumberTile';
+import { Avatar, Icon, IconTile, ListRow, NumberTile } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { getPersonName } from '../../../../utils/people';
 import { joinDetails } from '../../../../utils/text';
