@@ -10,7 +10,9 @@ export const useDisciplines = () =>
 /** @returns {import('../../api/generated/types').Discipline | undefined} */
 export const useDiscipline = key => useDisciplines().find(discipline => discipline.key === key);
 
-export const useDisciplineOptions = () => {
+/** The `{value, label}` of each of `keys`, by default of every discipline. */
+export const useDisciplineOptions = keys => {
   const { t } = useTranslation();
-  return useDisciplines().map(({ key }) => ({ value: key, label: t(`disciplines.${key}`) }));
+  const allKeys = useDisciplines().map(({ key }) => key);
+  return (keys ?? allKeys).map(key => ({ value: key, label: t(`disciplines.${key}`) }));
 };

@@ -1,7 +1,8 @@
 import { sumValues } from '../../utils/arrays';
-import { formatDecimal } from '../../utils/numbers';
+import { formatDecimal, getDecimalSeparator } from '../../utils/numbers';
 
 const INNER_TEN_POINTS = 10;
+const THREE_DIGITS = /^\d{3}$/;
 const SCORE_TEXT = /^\d{1,3}(\.\d?)?$/;
 
 /** A null `score` shows a dash. */
@@ -16,8 +17,13 @@ export const applyScoreKey = (text, key) => {
   if (key === 'backspace') {
     return text.slice(0, -1);
   }
-  return SCORE_TEXT.test(text + key) ? text + key : text;
+  // A fourth digit can only be the decimal, so 1036 is read as 103.6.
+  const nextText = THREE_DIGITS.test(text) && key !== '.' ? `${text}.${key}` : text + key;
+  return SCORE_TEXT.test(nextText) ? nextText : text;
 };
+
+/** Shows the result of `applyScoreKey` with the language's decimal separator. */
+export const formatScoreText = text => text.replace('.', getDecimalSeparator());
 
 /** Returns the error that the server would answer for this series, or null. For `getErrorMessage`. */
 export const validateSeries = (discipline, score, innerTens = 0) => {

@@ -66,9 +66,9 @@ export const usePracticeSessionQuery = sessionId => {
     userId,
     limit: SESSION_PAGE_SIZE,
   });
-  const write = useLocalWrites(userId).findLast(entry => entry.sessionId === sessionId);
+  const writes = useLocalWrites(userId).filter(write => write.sessionId === sessionId);
   const session = findLatestVersion([
-    write?.session,
+    ...writes.map(write => write.session),
     query.currentData?.session,
     getListItems(list.currentData).find(({ id }) => id === sessionId),
   ]);

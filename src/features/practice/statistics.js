@@ -4,7 +4,7 @@ import { sumScores } from '../disciplines/scores';
 import { countShots, SHOTS_PER_SERIES } from './entries';
 import { getRadius, hasPosition } from './shotScoring';
 
-export const TREND_SESSION_COUNT = 10;
+const TREND_SESSION_COUNT = 10;
 
 const getMean = values => sumValues(values) / values.length;
 
@@ -38,13 +38,13 @@ export const filterByDiscipline = (points, disciplineKey) =>
   points.filter(point => point.discipline === disciplineKey);
 
 /** The most recently practised discipline comes first. */
-export const listPractisedDisciplines = points => [
+export const listPracticedDisciplines = points => [
   ...new Set(points.map(point => point.discipline).reverse()),
 ];
 
 /** The first session to reach the best average of each discipline that has more than one. */
 export const listPersonalBestIds = points =>
-  listPractisedDisciplines(points)
+  listPracticedDisciplines(points)
     .map(disciplineKey => filterByDiscipline(points, disciplineKey))
     .filter(disciplinePoints => disciplinePoints.length > 1)
     .map(disciplinePoints => {

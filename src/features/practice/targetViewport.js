@@ -9,9 +9,17 @@ const FOLLOW_FRACTION = 0.85;
 
 export const getInitialViewRadius = face => getRingRadius(face, INITIAL_RING);
 
-/** Limits zooming to between the nine ring and the whole target with room for a miss. */
+/** The whole target, with room for a miss. */
+const getMaxRadius = face => getRingRadius(face, 1) * 1.25;
+
 export const zoomViewRadius = (face, viewRadiusMm, factor) =>
-  Math.min(Math.max(viewRadiusMm / factor, getRingRadius(face, 9)), getRingRadius(face, 1) * 1.25);
+  Math.min(Math.max(viewRadiusMm / factor, getRingRadius(face, 9)), getMaxRadius(face));
+
+/** The view follows the shot, which could otherwise reach a position that the server refuses. */
+export const clampPosition = (face, { x, y }) => {
+  const factor = Math.min(1, getMaxRadius(face) / getRadius({ x, y }));
+  return { x: x * factor, y: y * factor };
+};
 
 /** `scale` is in points per millimetre, and `center` is the position in the middle of the view. */
 export const getViewport = (size, viewRadiusMm, position) => {

@@ -1,5 +1,6 @@
 import { AIR_RIFLE } from '../../../test/fixtures/disciplines';
 import {
+  clampPosition,
   getDraggedPosition,
   getInitialViewRadius,
   getTouchPosition,
@@ -26,6 +27,10 @@ test('a drag of ten points moves an air rifle shot by less than one tenth of a r
 
 test('the view follows a shot that would lie outside it', () => {
   expect(getViewport(SIZE, 10, { x: 20, y: 0 }).center.x).toBeCloseTo(11.5);
+});
+
+test('a shot cannot be moved beyond the margin of the target', () => {
+  expect(clampPosition(targetFace, { x: 5000, y: 0 }).x).toBeCloseTo(28.4375);
 });
 
 test.each([

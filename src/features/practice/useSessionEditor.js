@@ -59,6 +59,7 @@ const useSessionEditor = (storedSession, discipline) => {
     modes,
     mode: modes.includes(mode) ? mode : 'shots',
     slot: selection?.slot ?? findNextSlot(session),
+    isCorrecting: selection !== null,
     canUndo: undoStack.length > 0 || (isOngoing && session.series.length > 0),
     // A finished session must keep at least one score.
     canRemove:

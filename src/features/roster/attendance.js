@@ -36,9 +36,19 @@ export const summarizeRollCalls = rollCalls => {
   });
 };
 
-/** Adds queued roll calls to the server's history. Their rows have no `attendanceRate` yet. */
-export const mergeHistory = (history, queuedRollCalls) => {
-  const rows = [...history, ...summarizeRollCalls(queuedRollCalls)];
+/**
+ * Adds queued roll calls to the server's history, as rows without an `attendanceRate`. A queued
+ * roll call lists only changes, so an earlier date than `latestRollCall` keeps the server's counts.
+ */
+export const mergeHistory = (history, latestRollCall, queuedRollCalls) => {
+  const queuedRows = summarizeRollCalls([latestRollCall, ...queuedRollCalls])
+    .filter(row => queuedRollCalls.some(({ date }) => date === row.date))
+    .map(row => {
+      const serverRow =
+        row.date !== latestRollCall?.date && history.find(({ date }) => date === row.date);
+      return { ...(serverRow || row), attendanceRate: undefined };
+    });
+  const rows = [...history, ...queuedRows];
   return [...new Map(rows.map(row => [row.date, row])).values()].sort(
     (first, second) => Date.parse(second.date) - Date.parse(first.date),
   );

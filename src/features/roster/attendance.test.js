@@ -20,15 +20,18 @@ test('roll calls of other dates and missing ones are ignored', () => {
   ).toEqual({});
 });
 
-test('queued roll calls replace or join the history by date', () => {
+test.each([
+  ['a new date joins the history', '2027-02-15', [1, 1, 5]],
+  ['the latest date adds to its records', '2027-02-22', [2, 5]],
+  ['an earlier date keeps its counts', '2027-02-08', [1, 5]],
+])('a queued roll call of %s', (_, date, expectedCounts) => {
   const history = [
-    { date: '2027-02-22', presentCount: 0 },
+    { date: '2027-02-22', presentCount: 1 },
     { date: '2027-02-08', presentCount: 5 },
   ];
-  const queuedRollCalls = [
-    buildRollCall('2027-02-15', { anika: 'present', jonas: 'present' }),
-    buildRollCall('2027-02-22', { anika: 'present' }),
-  ];
+  const latestRollCall = buildRollCall('2027-02-22', { jonas: 'present' });
 
-  expect(mergeHistory(history, queuedRollCalls).map(row => row.presentCount)).toEqual([1, 2, 5]);
+  const rows = mergeHistory(history, latestRollCall, [buildRollCall(date, { anika: 'present' })]);
+
+  expect(rows.map(row => row.presentCount)).toEqual(expectedCounts);
 });

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, GoldSurface, Icon, Row, Text, Touchable } from '../../../components';
-import { radius, spacing } from '../../../theme';
+import { GoldCard, Icon, Touchable } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
 import { useCurrentClub } from '../../clubs/hooks';
@@ -16,28 +14,14 @@ const NextDrillCard = ({ assignment }) => {
 
   return (
     <Touchable onPress={() => navigation.navigate('DrillDetail', { drillId: assignment.drillId })}>
-      <GoldSurface ringSize={200} style={styles.card}>
-        <Row>
-          <Column flex={1} gap="xs">
-            <Text variant="label" color="onAccent">
-              {t('assigned.next')}
-            </Text>
-            <Text variant="title" color="onAccent">
-              {assignment.title}
-            </Text>
-            <Text variant="bodySmall" weight="medium" color="onAccent">
-              {joinDetails(text, getPersonName(assignment.coach))}
-            </Text>
-          </Column>
-          <Icon name="chevron-right" color="onAccent" />
-        </Row>
-      </GoldSurface>
+      <GoldCard
+        label={t('assigned.next')}
+        title={assignment.title}
+        subtitle={joinDetails(text, getPersonName(assignment.coach))}
+        trailing={<Icon name="chevron-right" color="onAccent" />}
+      />
     </Touchable>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.lg, borderRadius: radius.card },
-});
 
 export default NextDrillCard;

@@ -1,6 +1,5 @@
 import { BottomBar, Column, Keypad, Row, Text } from '../../../components';
-import { getDecimalSeparator } from '../../../utils/numbers';
-import { formatScore } from '../../disciplines/scores';
+import { formatScore, formatScoreText } from '../../disciplines/scores';
 
 /** The keypad under the score being typed. `input` is the result of `useScoreText`. */
 const KeypadPanel = ({ label, input, discipline, errorMessage, accessory, children }) => (
@@ -16,7 +15,7 @@ const KeypadPanel = ({ label, input, discipline, errorMessage, accessory, childr
           isNumeric
           aria-live="polite"
         >
-          {input.text.replace('.', getDecimalSeparator()) || formatScore(input.score, discipline)}
+          {formatScoreText(input.text) || formatScore(input.score, discipline)}
         </Text>
       </Column>
       {accessory}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BottomBar,
   Button,
+  combineRefetch,
   EmptyState,
   QueryList,
   SectionHeader,
@@ -28,10 +29,9 @@ const PracticeList = ({ userId }) => {
   const finishedSessions = sessions.filter(session => session.status === 'finished');
 
   const listQuery = {
-    ...query,
+    ...combineRefetch(query, trend.query),
     // Sessions on this phone are listed even if the server's list has never loaded.
     currentData: query.currentData || sessions.length > 0 ? finishedSessions : undefined,
-    refetch: () => Promise.all([query.refetch(), trend.query.refetch()]),
   };
 
   const header = sessions.length > 0 && (

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar, Divider, StatStrip } from '../../../components';
 import { formatNumber } from '../../../utils/numbers';
-import { useDiscipline } from '../../disciplines/hooks';
+import { useDiscipline, useDisciplineOptions } from '../../disciplines/hooks';
 import { formatScore } from '../../disciplines/scores';
 import {
   filterByDiscipline,
   getBestAverage,
   getOverallAverage,
-  listPractisedDisciplines,
+  listPracticedDisciplines,
 } from '../statistics';
 import TrendCard from './TrendCard';
 
@@ -16,7 +16,8 @@ import TrendCard from './TrendCard';
 const ProgressOverview = ({ points }) => {
   const { t } = useTranslation('practice');
   const [chosenKey, setChosenKey] = useState(null);
-  const disciplineKeys = listPractisedDisciplines(points);
+  const disciplineKeys = listPracticedDisciplines(points);
+  const disciplineOptions = useDisciplineOptions(disciplineKeys);
   const discipline = useDiscipline(
     disciplineKeys.includes(chosenKey) ? chosenKey : disciplineKeys[0],
   );
@@ -38,12 +39,7 @@ const ProgressOverview = ({ points }) => {
 
   return (
     <>
-      <ChipBar
-        options={disciplineKeys.map(key => ({ value: key, label: t(`disciplines.${key}`) }))}
-        value={discipline.key}
-        onChange={setChosenKey}
-        isInset
-      />
+      <ChipBar options={disciplineOptions} value={discipline.key} onChange={setChosenKey} isInset />
       <TrendCard points={disciplinePoints} discipline={discipline}>
         <StatStrip stats={stats} />
         <Divider />

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, StatStrip } from '../../../components';
 import { formatDecimal } from '../../../utils/numbers';
 import { formatScore } from '../../disciplines/scores';
-import { formatShot } from '../descriptions';
 import { findNextSlot, findShot, SHOTS_PER_SERIES } from '../entries';
+import { formatShot } from '../labels';
 import { getSeriesAverage, sumSession } from '../statistics';
 import ScoreStrip from './ScoreStrip';
 

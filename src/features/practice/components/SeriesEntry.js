@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/errors';
 import { Column, Stepper, Text } from '../../../components';
 import { validateSeries } from '../../disciplines/scores';
+import useScoreText from '../../disciplines/useScoreText';
 import { setSeriesTotal, SHOTS_PER_SERIES } from '../entries';
-import useScoreText from '../useScoreText';
 import EntryActions from './EntryActions';
 import KeypadPanel from './KeypadPanel';
 

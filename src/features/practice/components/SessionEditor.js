@@ -45,6 +45,8 @@ const SessionEditor = ({ storedSession, discipline }) => {
   const mode = slot && editor.mode;
   // The key clears the typed or placed value whenever the slot or its content changes.
   const entryKey = slot && `${slot.seriesIndex}:${slot.shotIndex}:${shotCount}`;
+  // The header's tick must not be mistaken for saving a correction.
+  const canFinish = session.series.length > 0 && !editor.isCorrecting;
   const editDetails = () => navigation.navigate('EditPractice', { sessionId: session.id });
   const addSeries = () => editor.applyChange({ ...session, seriesCount: session.seriesCount + 1 });
 
@@ -65,7 +67,7 @@ const SessionEditor = ({ storedSession, discipline }) => {
       actions={
         <>
           <IconButton icon="note-edit-outline" label={t('edit.open')} onPress={editDetails} />
-          <IconButton {...finishAction} disabled={session.series.length === 0} />
+          <IconButton {...finishAction} disabled={!canFinish} />
         </>
       }
     >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart, Card, Column, StatStrip, Text } from '../../../components';
 import { formatDecimal } from '../../../utils/numbers';
 import { formatScore } from '../../disciplines/scores';
-import { formatMillimetres } from '../descriptions';
+import { formatMillimeters } from '../labels';
 import { getSeriesAverage, listPlacedShots, measureGroup, sumSession } from '../statistics';
 
 /** Series differ by a few points, so the bars start just below the lowest one. */
@@ -21,7 +21,7 @@ const SessionFigures = ({ session, discipline }) => {
     { label: t('stats.perSeries'), value: formatDecimal(getSeriesAverage(totals), 1) },
     { label: t('stats.innerTens'), value: totals.innerTens },
     group
-      ? { label: t('stats.meanRadius'), value: formatMillimetres(group.meanRadiusMm) }
+      ? { label: t('stats.meanRadius'), value: formatMillimeters(group.meanRadiusMm) }
       : { label: t('stats.bestSeries'), value: formatScore(Math.max(...scores), discipline) },
   ];
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components';
+import useScoreText from '../../disciplines/useScoreText';
 import { findShot, setShot } from '../entries';
 import { isInnerTenScore, isValidShotScore, TEN_POINTS } from '../shotScoring';
-import useScoreText from '../useScoreText';
 import EntryActions from './EntryActions';
 import KeypadPanel from './KeypadPanel';
 

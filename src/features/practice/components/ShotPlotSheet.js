@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { ChipBar, Sheet, StatStrip, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatScore } from '../../disciplines/scores';
-import { describeGroupCenter, formatMillimetres } from '../descriptions';
+import { describeGroupCenter, formatMillimeters } from '../labels';
 import { listPlacedShots, measureGroup, sumSession } from '../statistics';
 import ShotPlot from './ShotPlot';
 
@@ -43,7 +43,7 @@ const ShotPlotSheet = ({ session, discipline, onClose }) => {
           { label: t('stats.innerTens'), value: innerTens },
           {
             label: t('stats.meanRadius'),
-            value: group ? formatMillimetres(group.meanRadiusMm) : '–',
+            value: group ? formatMillimeters(group.meanRadiusMm) : '–',
           },
         ]}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Badge, Card, Column, Rings, Row, Text, Touchable } from '../../../components';
 import { formatScore } from '../../disciplines/scores';
-import { describeGroupCenter } from '../descriptions';
+import { describeGroupCenter } from '../labels';
 import {
   compareWithAverage,
   listPersonalBestIds,

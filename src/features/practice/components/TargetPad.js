@@ -11,6 +11,7 @@ import {
 import { Column, IconButton } from '../../../components';
 import { radius, spacing, useStyles } from '../../../theme';
 import {
+  clampPosition,
   getDraggedPosition,
   getTouchPosition,
   getViewport,
@@ -47,14 +48,17 @@ const TargetPad = ({
       minDistance: MIN_DRAG_DISTANCE,
       onUpdate: event =>
         setPosition(current =>
-          current
-            ? getDraggedPosition(viewport, current, event)
-            : getTouchPosition(viewport, event),
+          clampPosition(
+            face,
+            current
+              ? getDraggedPosition(viewport, current, event)
+              : getTouchPosition(viewport, event),
+          ),
         ),
     }),
     useTapGesture({
       runOnJS: true,
-      onActivate: event => setPosition(getTouchPosition(viewport, event)),
+      onActivate: event => setPosition(clampPosition(face, getTouchPosition(viewport, event))),
     }),
   );
 

@@ -16,7 +16,7 @@ import {
 import { getToday } from '../../../utils/dates';
 import { yup } from '../../../utils/validation';
 import { useCurrentUser } from '../../auth/hooks';
-import { useDisciplines } from '../../disciplines/hooks';
+import { useDisciplineOptions, useDisciplines } from '../../disciplines/hooks';
 import ImportFileCard from '../../imports/components/ImportFileCard';
 import useImportFile from '../../imports/useImportFile';
 import PracticeDateField, { practiceDateSchema } from '../components/PracticeDateField';
@@ -47,6 +47,7 @@ const ImportPracticeScreen = ({ navigation }) => {
   const showToast = useToast();
   const userId = useCurrentUser().id;
   const disciplines = useDisciplines().filter(({ targetFace }) => targetFace);
+  const disciplineOptions = useDisciplineOptions(disciplines.map(({ key }) => key));
   const [previewImport] = usePreviewPracticeImportMutation();
   const form = useApiForm({
     schema,
@@ -102,10 +103,7 @@ const ImportPracticeScreen = ({ navigation }) => {
               name="disciplineKey"
               label={t('form.discipline')}
               hint={t('import.disciplineHint')}
-              options={disciplines.map(({ key }) => ({
-                value: key,
-                label: t(`disciplines.${key}`),
-              }))}
+              options={disciplineOptions}
             />
             <PracticeDateField control={control} />
             <StepperField

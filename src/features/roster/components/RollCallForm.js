@@ -54,7 +54,6 @@ const RollCallForm = ({ roster, initialDate }) => {
   const [changes, setChanges] = useState({});
   const { isSubmitting } = useFormState({ control });
   const hasChanges = Object.keys(changes).length > 0;
-  useDiscardGuard(hasChanges && !isSubmitting);
 
   const query = useGetRollCallQuery({ groupId: group.id, date });
   const queuedRollCalls = useQueuedRollCalls(group.id, query);
@@ -71,7 +70,8 @@ const RollCallForm = ({ roster, initialDate }) => {
     const body = {
       date,
       enteredAt: new Date(Date.now() + clockOffsetMs).toISOString(),
-      records: Object.entries(statuses).map(([userId, status]) => ({ userId, status })),
+      // The other statuses can be older than the server's, which sending them would overwrite.
+      records: Object.entries(changes).map(([userId, status]) => ({ userId, status })),
     };
     const label = t('rollCall.syncLabel', { group: group.name, date: formatDate(date) });
     await dispatch(
@@ -81,9 +81,8 @@ const RollCallForm = ({ roster, initialDate }) => {
     navigation.goBack();
   };
 
-  const [removeRollCall] = useAction(
+  const [removeRollCall, isRemoving] = useAction(
     async () => {
-      setChanges({});
       await deleteRollCall({ groupId: group.id, date }).unwrap();
       navigation.goBack();
     },
@@ -97,6 +96,7 @@ const RollCallForm = ({ roster, initialDate }) => {
       },
     },
   );
+  useDiscardGuard(hasChanges && !isSubmitting && !isRemoving);
 
   const header = (
     <>

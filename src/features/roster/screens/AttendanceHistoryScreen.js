@@ -28,6 +28,7 @@ const AttendanceHistoryScreen = ({ navigation, route }) => {
   const query = useListRollCallsInfiniteQuery({ groupId });
   const rollCalls = mergeHistory(
     getListItems(query.currentData),
+    roster?.latestRollCall,
     useQueuedRollCalls(groupId, query),
   );
   const chartData = rollCalls

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetRosterQuery } from '../../../api';
 import { QueryScreen } from '../../../components';
+import { parseDateParam } from '../../bookings/calendar';
 import RollCallForm from '../components/RollCallForm';
 
 const RollCallScreen = ({ route }) => {
@@ -10,7 +11,7 @@ const RollCallScreen = ({ route }) => {
 
   return (
     <QueryScreen query={query} title={t('rollCall.title')}>
-      {roster => <RollCallForm roster={roster} initialDate={date} />}
+      {roster => <RollCallForm roster={roster} initialDate={parseDateParam(date)} />}
     </QueryScreen>
   );
 };

@@ -6,7 +6,6 @@ import { useActingAthlete, useHasRole } from '../../clubs/hooks';
 import DrillsTab from '../../drills/components/DrillsTab';
 import PracticeList from '../../practice/components/PracticeList';
 import RosterTab from '../../roster/components/RosterTab';
-import useTrainingPrefetch from '../useTrainingPrefetch';
 
 const TrainingScreen = ({ navigation, route }) => {
   const { t } = useTranslation('training');
@@ -14,7 +13,6 @@ const TrainingScreen = ({ navigation, route }) => {
   const athleteId = useActingAthlete()?.id ?? user.id;
   const isAthlete = useHasRole('athlete');
   const isStaff = useHasRole('coach', 'organizer');
-  useTrainingPrefetch();
 
   const tabs = isStaff ? ['practice', 'drills', 'roster'] : ['practice', 'drills'];
   const defaultTab = isStaff && !isAthlete ? 'roster' : 'practice';
@@ -26,7 +24,7 @@ const TrainingScreen = ({ navigation, route }) => {
   const actionsByTab = {
     practice:
       athleteId === user.id &&
-      renderAction('file-import-outline', t('practice:import.title'), 'ImportPractice'),
+      renderAction('table-arrow-up', t('practice:import.title'), 'ImportPractice'),
     drills: isStaff && renderAction('plus', t('drills:form.createTitle'), 'DrillForm'),
     roster: renderAction('plus', t('roster:group.create'), 'GroupForm'),
   };

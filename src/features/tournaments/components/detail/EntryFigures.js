@@ -22,6 +22,8 @@ const EntryFigures = ({ entry, tournament }) => {
   useLiveRefetch(standingsQuery, tournament.id);
   const standing = standingsQuery.currentData?.rows.find(row => row.userId === entry.user.id);
   const { assignment, division } = entry;
+  // A bracket decides the final ranks, so the standings are only its qualification.
+  const rankLabel = t(tournament.format === 'bracket' ? 'entry.qualificationRank' : 'entry.rank');
 
   const stats = [
     assignment && { label: t('entry.relay'), value: assignment.relayNumber },
@@ -34,7 +36,7 @@ const EntryFigures = ({ entry, tournament }) => {
         label: formatDay(toDate(assignment.start, timezone), timezone),
         value: formatTime(assignment.start, timezone),
       },
-    standing?.rank && { label: t('entry.rank'), value: standing.rank, color: 'accentText' },
+    standing?.rank && { label: rankLabel, value: standing.rank, color: 'accentText' },
     !assignment &&
       division &&
       standing?.divisionRank && { label: division, value: standing.divisionRank },

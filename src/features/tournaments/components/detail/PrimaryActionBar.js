@@ -46,6 +46,15 @@ const PrimaryActionBar = ({ tournament }) => {
         <Button icon="play" label={t('shortcuts.Live')} onPress={() => openScreen('Live')} />
       );
     }
+    if (tournament.status === 'finished') {
+      return (
+        <Button
+          icon="podium"
+          label={t('info.showResults')}
+          onPress={() => navigation.setParams({ tab: 'results' })}
+        />
+      );
+    }
     if (tournament.isRegistrationOpen && athlete) {
       return (
         <FeeBar feeCents={tournament.feeCents}>

@@ -10,7 +10,7 @@ const TILE_COUNT = 3;
 const listShortcuts = (tournament, canInvite) => {
   const { isOrganizer, isOfficial, status } = tournament;
   const canOfficiate = isOfficial && isActive(tournament);
-  const hasBroadcast = tournament.hasScores || tournament.streamUrl;
+  const hasBroadcast = isActive(tournament) && (tournament.hasScores || tournament.streamUrl);
   return [
     isOrganizer && status !== 'draft' && { screen: 'EntryList', icon: 'account-group' },
     canOfficiate && { screen: 'CheckInDesk', icon: 'qrcode-scan' },

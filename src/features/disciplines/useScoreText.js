@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { applyScoreKey } from '../disciplines/scores';
+import { applyScoreKey } from './scores';
 
 /** The keypad's text and its value, which is `savedScore` until a key is pressed. */
 const useScoreText = (savedScore = null) => {

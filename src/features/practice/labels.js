@@ -5,13 +5,13 @@ import { formatScore } from '../disciplines/scores';
 // Smaller offsets round to 0.0 mm.
 const MIN_OFFSET_MM = 0.05;
 
-export const formatMillimetres = value =>
-  i18n.t('practice:millimetres', { value: formatNumber(value, { maximumFractionDigits: 1 }) });
+export const formatMillimeters = value =>
+  i18n.t('practice:millimeters', { value: formatNumber(value, { maximumFractionDigits: 1 }) });
 
 const describeOffset = (offsetMm, positiveKey, negativeKey) =>
   Math.abs(offsetMm) >= MIN_OFFSET_MM &&
   i18n.t(`practice:group.${offsetMm > 0 ? positiveKey : negativeKey}`, {
-    distance: formatMillimetres(Math.abs(offsetMm)),
+    distance: formatMillimeters(Math.abs(offsetMm)),
   });
 
 /** "Group sits 2 mm right, 3 mm high" */
