@@ -2,6 +2,7 @@ import os
 from uuid import uuid4
 
 import pytest
+from flask_migrate import upgrade
 from sqlalchemy import text
 
 from tenring.app import create_app
@@ -36,9 +37,7 @@ def app(tmp_path_factory):
         )
         app.test_client_class = ApiClient
         with app.app_context():
-            db.session.execute(text("CREATE EXTENSION btree_gist"))
-            db.session.commit()
-            db.create_all()
+            upgrade()
         yield app
 
 
