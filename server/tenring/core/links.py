@@ -1,8 +1,8 @@
 """Mailed, shared and QR links: web pages that open a `tenring://` route of the app."""
 
-from urllib.parse import quote
+from urllib.parse import quote, urlencode
 
-from flask import Blueprint, current_app, render_template
+from flask import Blueprint, current_app, render_template, request
 
 from tenring.core.i18n import get_request_locale, translate_text
 
@@ -21,4 +21,5 @@ def provide_translation() -> dict[str, object]:
 
 @blueprint.route("/open/<path:app_path>")
 def show_app_link(app_path: str) -> str:
-    return render_template("open_app.html", app_url=f"tenring://{quote(app_path)}")
+    query = f"?{urlencode(request.args)}" if request.args else ""
+    return render_template("open_app.html", app_url=f"tenring://{quote(app_path)}{query}")

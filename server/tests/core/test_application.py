@@ -47,3 +47,9 @@ def test_app_link_page_escapes_path(client):
     response = client.get('/open/join/"><script>')
 
     assert 'href="tenring://join/%22%3E%3Cscript%3E"' in response.text
+
+
+def test_app_link_page_keeps_query(client):
+    response = client.get("/open/tournaments/1?tab=bracket")
+
+    assert 'href="tenring://tournaments/1?tab=bracket"' in response.text
