@@ -5,7 +5,10 @@ module.exports = {
     {
       test: filename => filename === require.resolve('./index.js'),
       plugins: [
-        ['module:react-native-dotenv', { allowlist: ['API_URL', 'SENTRY_DSN'], quiet: true }],
+        [
+          'module:react-native-dotenv',
+          { allowlist: ['API_URL', 'PRIVACY_POLICY_URL', 'SENTRY_DSN'], quiet: true },
+        ],
       ],
     },
   ],

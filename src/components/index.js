@@ -50,6 +50,7 @@ export { default as ErrorState } from './feedback/ErrorState';
 export { default as Skeleton } from './feedback/Skeleton';
 export { default as CheckboxField } from './forms/CheckboxField';
 export { default as ChipField } from './forms/ChipField';
+export { default as ChoiceField } from './forms/ChoiceField';
 export { default as DateField } from './forms/DateField';
 export { default as EmailField } from './forms/EmailField';
 export { default as Field } from './forms/Field';

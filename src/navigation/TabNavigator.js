@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsGuest, useManagedAthletes } from '../features/clubs/hooks';
+import { useIsParticipant } from '../features/clubs/hooks';
 import { listRoutes } from './featureRoutes';
 import TabBar from './TabBar';
 
@@ -15,9 +15,8 @@ const ROUTES = Object.fromEntries(listRoutes('tabs'));
 const Tab = createBottomTabNavigator();
 
 const TabNavigator = () => {
-  const isGuest = useIsGuest();
-  const isParticipant = useManagedAthletes().length > 0 && !isGuest;
-  const tabs = TABS.filter(tab => ROUTES[tab.name] && (isParticipant || !tab.isForParticipants));
+  const isParticipant = useIsParticipant();
+  const tabs = TABS.filter(tab => isParticipant || !tab.isForParticipants);
 
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -18,7 +18,11 @@ const Avatar = ({ person, size = 40, isProminent }) => {
         {getInitials(getPersonName(person))}
       </Text>
       {person.photoUrl && (
-        <Image source={{ uri: person.photoUrl }} style={StyleSheet.absoluteFill} />
+        <Image
+          resizeMethod="resize"
+          source={{ uri: person.photoUrl }}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

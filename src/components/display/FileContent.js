@@ -14,7 +14,7 @@ import ZoomableImage from './ZoomableImage';
  * @param {{file: import('../../api/generated/types').Upload}} props
  */
 const FileContent = ({ file, isZoomable, onLoad }) => {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { PdfViewer } = useServices();
@@ -34,7 +34,7 @@ const FileContent = ({ file, isZoomable, onLoad }) => {
       <View style={[styles.content, styles.message]}>
         <Icon name="file-alert-outline" size={28} color="textMuted" />
         <Text role="alert" variant="bodySmall" color="textMuted" align="center">
-          {t('file.loadFailed')}
+          {t('states.fileLoadFailed')}
         </Text>
         <TextButton
           icon="refresh"

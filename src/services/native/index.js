@@ -17,7 +17,7 @@ import sharing from './sharing';
 import SignaturePad from './SignaturePad';
 import VideoPlayer from './VideoPlayer';
 
-const createNativeServices = ({ apiUrl, sentryDsn }) => ({
+const createNativeServices = ({ apiUrl, privacyPolicyUrl, sentryDsn }) => ({
   apiUrl,
   browser,
   crashReporter: createCrashReporter(sentryDsn),
@@ -30,6 +30,7 @@ const createNativeServices = ({ apiUrl, sentryDsn }) => ({
   localNotifications,
   network,
   permissions,
+  privacyPolicyUrl,
   secureStorage,
   sharing,
   storage: createAsyncStorage('tenring'),
