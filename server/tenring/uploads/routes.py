@@ -7,10 +7,15 @@ from werkzeug.datastructures import FileStorage
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
 from tenring.core.queries import get_entity
+from tenring.core.rate_limits import limit_per_user
 from tenring.uploads import service
 from tenring.uploads.models import Upload
 from tenring.uploads.schemas import FileFormSchema, UploadSchema
 from tenring.uploads.urls import URL_PERIOD_SECONDS, verify_upload_url
+
+# Anyone can sign up, so these bound one account's disk use. They allow for scanning paper waivers.
+MAX_UPLOADS_PER_HOUR = 120
+MAX_UPLOADS_PER_DAY = 300
 
 blueprint = ApiBlueprint("uploads", __name__)
 blueprints = [blueprint]
@@ -18,6 +23,7 @@ blueprints = [blueprint]
 
 @blueprint.route("/uploads", methods=["POST"])
 @login_required
+@limit_per_user(f"{MAX_UPLOADS_PER_HOUR} per hour; {MAX_UPLOADS_PER_DAY} per day")
 @blueprint.arguments(FileFormSchema, location="files", as_kwargs=True)
 @blueprint.response(201, UploadSchema)
 def create_upload(file: FileStorage) -> Upload:

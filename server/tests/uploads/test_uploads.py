@@ -5,8 +5,10 @@ from uuid import UUID
 import pytest
 from PIL import ExifTags, Image
 
+from tenring.uploads.routes import MAX_UPLOADS_PER_HOUR
 from tenring.uploads.service import create_upload, get_upload_path
 from tenring.uploads.tasks import purge_unreferenced_uploads
+from tests.support.client import build_auth_headers
 from tests.support.factories import UserFactory
 from tests.uploads.files import PDF_CONTENT, encode_image, upload_file
 
@@ -165,3 +167,12 @@ def test_purge_removes_only_old_unreferenced_files(
     purge_unreferenced_uploads()
 
     assert get_upload_path(upload.id).exists() is is_kept
+
+
+def test_uploads_are_rate_limited_per_user(client):
+    headers = build_auth_headers(UserFactory())
+
+    responses = [client.post("/uploads", headers=headers) for _ in range(MAX_UPLOADS_PER_HOUR + 1)]
+
+    assert [response.status_code for response in responses[-2:]] == [422, 429]
+    assert upload_pdf(client).status_code == 201
