@@ -1,5 +1,7 @@
 """Ties each live socket to its device session, so that revoking the session closes it."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, select
 
 from tenring.auth.models import DeviceSession, SocketConnection
@@ -37,5 +39,16 @@ def disconnect_revoked_sockets() -> None:
         .returning(SocketConnection.socket_id)
     ).all()
     db.session.commit()
+    for socket_id in socket_ids:
+        socketio.server.disconnect(socket_id)
+
+
+def disconnect_user_sockets(user_id: UUID) -> None:
+    """Call it after a loss of access has committed: the app must reconnect and subscribe again."""
+    socket_ids = db.session.scalars(
+        select(SocketConnection.socket_id)
+        .join(DeviceSession)
+        .where(DeviceSession.user_id == user_id)
+    ).all()
     for socket_id in socket_ids:
         socketio.server.disconnect(socket_id)

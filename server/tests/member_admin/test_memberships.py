@@ -76,6 +76,20 @@ def test_update_membership_emits_event_to_member(client):
     assert [event["name"] for event in socket.get_received()] == ["membership.changed"]
 
 
+@pytest.mark.parametrize(
+    ("method", "body"),
+    [("PATCH", {"status": "suspended"}), ("PATCH", {"status": "guest"}), ("DELETE", None)],
+)
+def test_loss_of_access_disconnects_socket(client, method, body):
+    membership = MembershipFactory()
+    organizer = OrganizerFactory(club=membership.club)
+    sockets = [client.connect_socket(user) for user in (membership.user, organizer)]
+
+    client.open(f"/memberships/{membership.id}", method=method, json=body, user=organizer)
+
+    assert [socket.is_connected() for socket in sockets] == [False, True]
+
+
 def test_removing_coach_role_unassigns_groups(client):
     group = GroupFactory()
 

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from flask_login import login_required
 
-from tenring.clubs.models import Membership, Role
+from tenring.auth.sockets import disconnect_user_sockets
+from tenring.clubs.models import Membership, MembershipStatus, Role
 from tenring.clubs.permissions import require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
@@ -83,6 +84,8 @@ def update_membership(values: dict[str, Any], membership_id: UUID) -> MemberDeta
     actor = require_membership(current_user.id, membership.club_id, Role.ORGANIZER)
     service.update_membership(membership, values)
     commit_and_publish()
+    if membership.status is not MembershipStatus.ACTIVE:
+        disconnect_user_sockets(membership.user_id)
     return get_member_detail(actor, membership)
 
 
@@ -118,3 +121,4 @@ def end_membership(membership_id: UUID, allow_remaining_balance: bool) -> None:
         require_membership(current_user.id, membership.club_id, Role.ORGANIZER)
     service.end_membership(membership, allow_remaining_balance=allow_remaining_balance)
     commit_and_publish()
+    disconnect_user_sockets(membership.user_id)
