@@ -83,9 +83,8 @@ test('a guest without a club enters by link', async ({ openPhone }) => {
   await pressButton(page, 'Confirm entry');
 
   await expect(page.getByText('Your entry')).toBeVisible();
-  expect(await organizer.get(`/tournaments/${id}/entries`)).toMatchObject([
-    { name: 'Alex Morgan', homeClub: 'Lakeside' },
-  ]);
+  const { items } = await organizer.get(`/tournaments/${id}/registrations`);
+  expect(items).toMatchObject([{ user: { name: 'Alex Morgan' }, homeClub: 'Lakeside' }]);
 });
 
 test('an organizer generates and publishes a schedule', async ({ openPhone }) => {

@@ -11,8 +11,8 @@ from werkzeug import Response
 
 from tenring.auth.schemas import AccountEmailSchema
 from tenring.auth.sessions import hash_token
+from tenring.core.rate_limits import limit_per_user
 from tenring.extensions import limiter
-from tenring.users.current import current_user
 
 
 def _is_failure(response: Response) -> bool:
@@ -40,9 +40,7 @@ limit_failures_per_email_and_address = limiter.limit(
     key_func=lambda: f"{_get_email_key()}:{get_remote_address()}",
     deduct_when=_is_failure,
 )
-limit_failures_per_user = limiter.limit(
-    "10 per 15 minutes", key_func=lambda: str(current_user.id), deduct_when=_is_failure
-)
+limit_failures_per_user = limit_per_user("10 per 15 minutes", deduct_when=_is_failure)
 
 limit_mails_per_address = limiter.limit("100 per hour")
 limit_mails_per_email = limiter.limit("3 per 15 minutes", key_func=_get_email_key)

@@ -131,13 +131,13 @@ def _list_closed_slots_in_use(
     return [
         slot
         for slot in split_into_slots(day)
-        if not any(map(slot.overlaps, open_slots)) and any(map(slot.overlaps, used_periods))
+        if not slot.overlaps_any(open_slots) and slot.overlaps_any(used_periods)
     ]
 
 
 def _calculate_occupancy(open_slots: list[Period], lanes: list[DayLane]) -> float:
     taken_flags = [
-        any(map(slot.overlaps, day_lane.entries))
+        slot.overlaps_any(day_lane.entries)
         for day_lane in lanes
         if day_lane.lane.is_active
         for slot in open_slots

@@ -24,6 +24,7 @@ class Role(StrEnum):
 
 # Every role but the read-only follower.
 PARTICIPANT_ROLES = (Role.ORGANIZER, Role.COACH, Role.ATHLETE, Role.SELLER)
+STAFF_ROLES = (Role.COACH, Role.ORGANIZER)
 # The other roles of a member who is made a guest have no effect.
 GUEST_ROLES = (Role.ATHLETE, Role.FOLLOWER)
 

@@ -19,6 +19,7 @@ from tenring.clubs.schemas import (
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
 from tenring.core.queries import assign_values
+from tenring.core.rate_limits import limit_per_user
 from tenring.extensions import limiter
 from tenring.users.current import current_user
 
@@ -95,11 +96,7 @@ def list_own_memberships() -> list[service.OwnMembership]:
 
 @blueprint.route("/memberships", methods=["POST"])
 @login_required
-@limiter.limit(
-    WRONG_CODE_LIMIT_PER_USER,
-    key_func=lambda: str(current_user.id),
-    deduct_when=_is_wrong_invite_code,
-)
+@limit_per_user(WRONG_CODE_LIMIT_PER_USER, deduct_when=_is_wrong_invite_code)
 @limiter.limit(WRONG_CODE_LIMIT_PER_ADDRESS, deduct_when=_is_wrong_invite_code)
 @blueprint.arguments(MembershipCreateSchema, as_kwargs=True)
 @blueprint.response(201, MembershipSchema)

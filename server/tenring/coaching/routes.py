@@ -3,14 +3,14 @@ from uuid import UUID
 
 from flask_login import login_required
 
-from tenring.clubs.models import Group
+from tenring.clubs.models import STAFF_ROLES, Group
 from tenring.clubs.permissions import can_view_personal_data, find_membership, require_membership
 from tenring.coaching import service
 from tenring.coaching.schemas import AthleteOverviewSchema, RosterSchema
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.core.queries import get_entity
-from tenring.training.groups.permissions import STAFF_ROLES, require_group_manager
+from tenring.training.groups.permissions import require_group_manager
 from tenring.users.current import current_user
 
 # Writes with these tags change what a coach sees.

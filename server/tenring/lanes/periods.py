@@ -20,6 +20,9 @@ class Period:
     def overlaps(self, other: "Period") -> bool:
         return self.start < other.end and other.start < self.end
 
+    def overlaps_any(self, others: Iterable["Period"]) -> bool:
+        return any(map(self.overlaps, others))
+
 
 def build_local_period(day: date, start_minute: int, end_minute: int, zone: ZoneInfo) -> Period:
     """Convert wall-clock minutes after the midnight of `day` to UTC instants."""

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import joinedload
 
-from tenring.clubs.models import Membership, Role
+from tenring.clubs.models import STAFF_ROLES, Membership
 from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.core.pagination import Page, fetch_page
 from tenring.core.queries import get_entity, lock_entity
@@ -119,7 +119,7 @@ def erase_messages(condition: ColumnElement[bool]) -> None:
 def _require_invitable(actor: Membership, tournament: Tournament) -> None:
     if tournament.club_id != actor.club_id:
         raise NotFoundError("not_found", f"club_id={actor.club_id} has no such tournament")
-    if not actor.has_role(Role.COACH, Role.ORGANIZER):
+    if not actor.has_role(*STAFF_ROLES):
         raise ForbiddenError("role_required", "inviting requires one of roles=coach, organizer")
     require_open_registration(tournament)
 

@@ -13,7 +13,7 @@ are the two directions of this relation.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, or_, select, true
 
 from tenring.clubs.guardians import list_dependent_ids, list_guardian_ids
 from tenring.clubs.models import Group, GroupMember, Membership, MembershipStatus, Role
@@ -22,8 +22,7 @@ from tenring.core.errors import NotFoundError
 from tenring.extensions import db
 from tenring.messaging.models import Thread, ThreadKind
 from tenring.tournaments.models import Registration, RegistrationStatus
-from tenring.users.age import ADULT_AGE_YEARS
-from tenring.users.models import User
+from tenring.users.models import User, build_is_minor_condition
 
 IS_ENTERED = Registration.status != RegistrationStatus.WITHDRAWN
 
@@ -86,8 +85,7 @@ def _build_direct_thread_filter(actor: Membership, child_ids: set[UUID]) -> Colu
     is_party = or_(Thread.first_user_id == actor.user_id, Thread.second_user_id == actor.user_id)
     if not child_ids:
         return is_party
-    age = func.age(actor.club.today, User.date_of_birth)
-    is_adult = func.date_part("year", age) >= ADULT_AGE_YEARS
+    is_adult = ~build_is_minor_condition(actor.club.today)
     return or_(
         is_party,
         Thread.first_user_id.in_(child_ids) & Thread.second_user.has(is_adult),

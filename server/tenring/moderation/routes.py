@@ -9,7 +9,7 @@ from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
 from tenring.core.pagination import Page
 from tenring.core.queries import get_entity
-from tenring.extensions import limiter
+from tenring.core.rate_limits import limit_per_user
 from tenring.marketplace.models import Product
 from tenring.messaging.models import ContentReport, Message, ReportResolution
 from tenring.messaging.participants import require_participant
@@ -28,7 +28,7 @@ blueprints = [blueprint]
 
 @blueprint.route("/content-reports", methods=["POST"])
 @login_required
-@limiter.limit("30 per hour", key_func=lambda: str(current_user.id))
+@limit_per_user("30 per hour")
 @blueprint.arguments(ContentReportCreateSchema)
 @blueprint.response(204)
 def report_content(values: dict[str, Any]) -> None:

@@ -66,13 +66,6 @@ def capture_payment(payment: Payment, actor_id: UUID) -> bool:
     return True
 
 
-def void_payment(payment: Payment, actor_id: UUID | None = None) -> None:
-    """Void a payment that is still due; any other payment stays as it is."""
-    lock_entity(Payment, payment.id)
-    if payment.status is PaymentStatus.APPROVED:
-        _mark_voided(payment, actor_id)
-
-
 def refund_payment(payment: Payment, actor_id: UUID | None = None) -> None:
     """See `refund_payments`. Calling this in a loop would lock memberships out of order."""
     refund_payments([payment], actor_id)

@@ -1,6 +1,5 @@
 """Figures for the Home and Club tabs, the check-in desk and account deletion."""
 
-from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -35,15 +34,6 @@ def get_total_due_cents(club_id: UUID, user_id: UUID) -> int:
         )
     )
     return total_cents or 0
-
-
-def list_due_payments(club_id: UUID, user_ids: Collection[UUID]) -> list[Payment]:
-    statement = (
-        select(Payment)
-        .where(Payment.club_id == club_id, Payment.payer_id.in_(user_ids), IS_DUE)
-        .order_by(Payment.created_at)
-    )
-    return list(db.session.scalars(statement))
 
 
 def get_open_payment_totals(club_id: UUID) -> OpenPaymentTotals:

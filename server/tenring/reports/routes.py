@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import Response
 from flask_login import login_required
 
-from tenring.clubs.models import Role
+from tenring.clubs.models import STAFF_ROLES, Role
 from tenring.clubs.permissions import require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.reports import csv_files, schemas
@@ -16,7 +16,6 @@ from tenring.reports.performance import PerformanceSource, build_performance_rep
 from tenring.reports.revenue import build_revenue_report
 from tenring.reports.scope import ReportScope, build_scope
 from tenring.reports.summary import ReportSummary, build_summary
-from tenring.training.groups.permissions import STAFF_ROLES
 from tenring.users.current import current_user
 
 blueprint = ApiBlueprint("reports", __name__, url_prefix="/reports")

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime
 from uuid import UUID
 
 from flask_login import UserMixin
-from sqlalchemy import ForeignKey
+from sqlalchemy import ColumnElement, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tenring.core.i18n import Locale
@@ -44,3 +44,9 @@ class User(Entity, UserMixin):  # type: ignore[misc]
     def is_minor_on(self, day: date) -> bool:
         """An unknown birth date counts as a minor."""
         return not self.date_of_birth or calculate_age(self.date_of_birth, day) < ADULT_AGE_YEARS
+
+
+def build_is_minor_condition(day: date) -> ColumnElement[bool]:
+    """The SQL form of `User.is_minor_on`."""
+    age_years = func.date_part("year", func.age(day, User.date_of_birth))
+    return User.date_of_birth.is_(None) | (age_years < ADULT_AGE_YEARS)

@@ -149,9 +149,10 @@ def test_start_list_is_ordered_by_relay_and_lane(client):
     RelayAssignmentFactory(relay=first_relay, lane_index=1, registration__user__name="Second")
     RelayAssignmentFactory(relay=first_relay, lane_index=0, registration__user__name="First")
 
-    response = get_as_organizer(client, tournament, "entries")
+    response = get_as_organizer(client, tournament, "entries.csv")
 
-    assert [entry["name"] for entry in response.json] == ["First", "Second", "Third", "Unassigned"]
+    names = [line.split(",")[1] for line in response.text.splitlines()[1:]]
+    assert names == ["First", "Second", "Third", "Unassigned"]
 
 
 def test_start_list_export_escapes_formulas(client):
@@ -163,7 +164,7 @@ def test_start_list_export_escapes_formulas(client):
 
 
 @pytest.mark.parametrize(
-    ("path", "expected_status_code"), [("entries", 200), ("registrations", 403)]
+    ("path", "expected_status_code"), [("entries.csv", 200), ("registrations", 403)]
 )
 def test_range_officer_reads_start_list_but_not_payments(client, path, expected_status_code):
     tournament = TournamentFactory()
@@ -179,10 +180,10 @@ def test_start_list_returns_403_for_officer_of_another_tournament(client):
     officer = AthleteFactory(club=tournament.club)
     TournamentFactory(club=tournament.club, officers=[officer])
 
-    assert client.get(f"/tournaments/{tournament.id}/entries", user=officer).status_code == 403
+    assert client.get(f"/tournaments/{tournament.id}/entries.csv", user=officer).status_code == 403
 
 
-@pytest.mark.parametrize("path", ["", "/entries", "/registrations", "/schedule"])
+@pytest.mark.parametrize("path", ["", "/entries.csv", "/registrations", "/schedule"])
 def test_statement_count_is_independent_of_entry_count(client, path):
     relay = RelayAssignmentFactory().relay
     relay.tournament.schedule_published_at = relay.start

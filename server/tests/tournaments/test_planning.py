@@ -4,7 +4,8 @@ from itertools import combinations, pairwise
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tenring.tournaments.schedule.planning import Period, distribute_athletes, generate_relay_times
+from tenring.lanes.periods import Period
+from tenring.tournaments.schedule.planning import distribute_athletes, generate_relay_times
 
 ORIGIN = datetime(2027, 3, 6, tzinfo=UTC)
 RELAY_COUNT = 5

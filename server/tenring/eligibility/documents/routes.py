@@ -3,7 +3,7 @@ from uuid import UUID
 
 from flask_login import login_required
 
-from tenring.clubs.models import CertificationType, Role
+from tenring.clubs.models import STAFF_ROLES, CertificationType, Role
 from tenring.clubs.permissions import require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
@@ -114,7 +114,7 @@ def submit_certification(user_id: UUID | None, **values: Any) -> tuple[Certifica
 def issue_sign_off(user_id: UUID | None, **values: Any) -> tuple[Certification, int]:
     """Issue a safety sign-off: a certification that is verified from the start."""
     club_id = get_entity(CertificationType, values["certification_type_id"]).club_id
-    actor = require_membership(current_user.id, club_id, Role.COACH, Role.ORGANIZER)
+    actor = require_membership(current_user.id, club_id, *STAFF_ROLES)
     holder = get_document_holder(actor, user_id)
     if replayed_sign_off := _find_replayed_certification(values["id"], holder.id):
         return replayed_sign_off, 200

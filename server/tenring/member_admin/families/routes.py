@@ -9,7 +9,7 @@ from tenring.core.blueprint import ApiBlueprint
 from tenring.core.errors import NotFoundError
 from tenring.core.events import commit_and_publish
 from tenring.core.queries import get_entity
-from tenring.extensions import limiter
+from tenring.core.rate_limits import limit_per_user
 from tenring.member_admin.families import service
 from tenring.member_admin.families.overview import LinkView, get_link_view, list_family_links
 from tenring.member_admin.families.schemas import (
@@ -38,7 +38,7 @@ def list_athlete_links(club_id: UUID) -> list[LinkView]:
 
 @blueprint.route("/clubs/<uuid:club_id>/athlete-links", methods=["POST"], tags=WRITE_TAGS)
 @login_required
-@limiter.limit(REQUEST_LIMIT_PER_USER, key_func=lambda: str(current_user.id))
+@limit_per_user(REQUEST_LIMIT_PER_USER)
 @blueprint.arguments(AthleteLinkCreateSchema, as_kwargs=True)
 @blueprint.response(200, AthleteLinkSchema)
 def request_athlete_link(club_id: UUID, athlete_id: UUID, is_guardian: bool) -> LinkView:
@@ -52,7 +52,7 @@ def request_athlete_link(club_id: UUID, athlete_id: UUID, is_guardian: bool) -> 
 
 @blueprint.route("/clubs/<uuid:club_id>/children", methods=["POST"], tags=WRITE_TAGS)
 @login_required
-@limiter.limit(REQUEST_LIMIT_PER_USER, key_func=lambda: str(current_user.id))
+@limit_per_user(REQUEST_LIMIT_PER_USER)
 @blueprint.arguments(ChildCreateSchema, as_kwargs=True)
 @blueprint.response(200, AthleteLinkSchema)
 def add_child(club_id: UUID, name: str, date_of_birth: date) -> LinkView:

@@ -5,14 +5,13 @@ from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, literal_column, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, literal_column, select
 from sqlalchemy.orm import contains_eager, lazyload
 
 from tenring.clubs.models import Membership, MembershipStatus, ProfileInvitation, Role
 from tenring.core.errors import ForbiddenError
 from tenring.core.pagination import Page, fetch_page
-from tenring.users.age import ADULT_AGE_YEARS
-from tenring.users.models import User
+from tenring.users.models import User, build_is_minor_condition
 
 EXPIRY_WARNING_PERIOD = timedelta(days=30)
 COMBINING_MARKS = "[\u0300-\u036f]"
@@ -99,10 +98,9 @@ def build_is_invited_condition() -> ColumnElement[bool]:
 
 def build_segment_condition(segment: MemberSegment | None, today: date) -> ColumnElement[bool]:
     is_active = Membership.status == MembershipStatus.ACTIVE
-    age_years = func.date_part("year", func.age(today, User.date_of_birth))
     conditions: dict[MemberSegment | None, ColumnElement[bool]] = {
         None: is_active,
-        MemberSegment.JUNIORS: is_active & or_(age_years.is_(None), age_years < ADULT_AGE_YEARS),
+        MemberSegment.JUNIORS: is_active & build_is_minor_condition(today),
         MemberSegment.WITHOUT_LOGIN: is_active & User.email.is_(None),
         MemberSegment.EXPIRING: is_active
         & (Membership.expires_on <= today + EXPIRY_WARNING_PERIOD),

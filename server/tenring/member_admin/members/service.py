@@ -4,7 +4,7 @@ from typing import Any
 
 from tenring.bookings.cancellation import cancel_future_bookings
 from tenring.clubs.guardians import include_guardian_ids
-from tenring.clubs.models import Club, Membership, MembershipStatus, Role
+from tenring.clubs.models import STAFF_ROLES, Club, Membership, MembershipStatus, Role
 from tenring.clubs.organizers import require_other_organizer
 from tenring.clubs.service import delete_membership, queue_membership_changed, unassign_coach
 from tenring.core.errors import ConflictError
@@ -26,7 +26,7 @@ def update_membership(membership: Membership, values: dict[str, Any]) -> None:
         require_other_organizer(club, membership.user_id)
 
     assign_values(membership, {**values, "roles": roles})
-    if not membership.has_role(Role.COACH, Role.ORGANIZER):
+    if not membership.has_role(*STAFF_ROLES):
         unassign_coach(membership)
     queue_membership_changed(club.id, include_guardian_ids(club.id, [membership.user_id]))
 

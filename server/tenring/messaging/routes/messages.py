@@ -3,13 +3,13 @@ from uuid import UUID
 
 from flask_login import login_required
 
-from tenring.clubs.models import Role
+from tenring.clubs.models import STAFF_ROLES
 from tenring.clubs.permissions import require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
 from tenring.core.pagination import Page, PageQuerySchema
 from tenring.core.queries import find_replayed_entity, get_entity
-from tenring.extensions import limiter
+from tenring.core.rate_limits import limit_per_user
 from tenring.messaging import invitations, messages
 from tenring.messaging.messages import MessageInput, MessageView
 from tenring.messaging.models import InviteAnswer, Message, Thread
@@ -40,7 +40,7 @@ def list_messages(query: dict[str, Any], thread_id: UUID) -> Page:
 
 @blueprint.route("/threads/<uuid:thread_id>/messages", methods=["POST"], tags=MESSAGE_TAGS)
 @login_required
-@limiter.limit("120 per minute", key_func=lambda: str(current_user.id))
+@limit_per_user("120 per minute")
 @blueprint.arguments(MessageCreateSchema)
 @blueprint.idempotent_response(MessageSchema)
 def send_message(values: dict[str, Any], thread_id: UUID) -> tuple[MessageView, int]:
@@ -86,5 +86,5 @@ def list_invitees(query: dict[str, Any], message_id: UUID) -> Page:
     """List the invited athletes with their answers, for coaches and organizers."""
     message = get_entity(Message, message_id)
     require_participant(current_user.id, message.thread)
-    require_membership(current_user.id, message.thread.club_id, Role.COACH, Role.ORGANIZER)
+    require_membership(current_user.id, message.thread.club_id, *STAFF_ROLES)
     return invitations.fetch_invitee_page(message, **query)

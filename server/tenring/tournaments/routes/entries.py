@@ -16,7 +16,7 @@ from tenring.tournaments.models import Registration
 from tenring.tournaments.permissions import require_official, require_organizer
 from tenring.tournaments.registration_views import RegistrationView, build_registration_view
 from tenring.tournaments.routes.tags import PAYMENT_TAGS, TOURNAMENT_TAGS
-from tenring.tournaments.schedule.views import StartListEntry, get_start_list
+from tenring.tournaments.schedule.views import get_start_list
 from tenring.tournaments.schemas.registrations import (
     LateEntrySchema,
     RegistrationAdmissionSchema,
@@ -25,21 +25,11 @@ from tenring.tournaments.schemas.registrations import (
     RegistrationSchema,
     RegistrationUpdateSchema,
 )
-from tenring.tournaments.schemas.schedule import TournamentEntrySchema
 from tenring.users.current import current_user
 
 CSV_COLUMNS = ("start_number", "name", "home_club", "division", "relay_number", "lane_name")
 
 blueprint = ApiBlueprint("tournament_entries", __name__)
-
-
-@blueprint.route("/tournaments/<uuid:tournament_id>/entries", tags=TOURNAMENT_TAGS)
-@login_required
-@blueprint.response(200, TournamentEntrySchema(many=True))
-def list_tournament_entries(tournament_id: UUID) -> list[StartListEntry]:
-    """List all confirmed entries by relay and lane, unpaged, so that officials can work offline."""
-    require_official(current_user.id, tournament_id)
-    return get_start_list(tournament_id)
 
 
 @blueprint.route("/tournaments/<uuid:tournament_id>/entries.csv", tags=TOURNAMENT_TAGS)

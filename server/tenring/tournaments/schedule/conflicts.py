@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 from tenring.bookings.models import LaneReservation, ReservationKind
 from tenring.bookings.queries import build_overlap_filter
 from tenring.extensions import db
+from tenring.lanes.periods import Period
 from tenring.tournaments.locking import lock_tournament, require_status
 from tenring.tournaments.models import (
     ACTIVE_STATUSES,
@@ -17,7 +18,6 @@ from tenring.tournaments.models import (
     RelayAssignment,
     Tournament,
 )
-from tenring.tournaments.schedule.planning import Period
 
 SCHEDULE_LOCK_NAME = "tournament_schedules"
 

@@ -14,6 +14,7 @@ from tenring.core.errors import ConflictError, InvalidInputError
 from tenring.disciplines.catalog import DISCIPLINES
 from tenring.extensions import db
 from tenring.lanes.models import Lane
+from tenring.lanes.periods import Period
 from tenring.lanes.service import lock_lanes, sort_lanes
 from tenring.tournaments.models import (
     Registration,
@@ -28,7 +29,6 @@ from tenring.tournaments.schedule.conflicts import (
     lock_schedule,
 )
 from tenring.tournaments.schedule.planning import (
-    Period,
     RelayTime,
     distribute_athletes,
     generate_relay_times,

@@ -4,16 +4,7 @@ from collections.abc import Iterable, Iterator, Sequence, Set
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-
-@dataclass(frozen=True, order=True)
-class Period:
-    """The half-open interval from `start` to `end`."""
-
-    start: datetime
-    end: datetime
-
-    def overlaps_any(self, others: Iterable["Period"]) -> bool:
-        return any(self.start < other.end and other.start < self.end for other in others)
+from tenring.lanes.periods import Period
 
 
 @dataclass(frozen=True)

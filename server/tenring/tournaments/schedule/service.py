@@ -11,11 +11,11 @@ from tenring.bookings.reservations import release_reservations
 from tenring.core.errors import ConflictError, NotFoundError
 from tenring.core.queries import get_entity
 from tenring.extensions import db
+from tenring.lanes.periods import Period
 from tenring.tournaments.entry_management import require_confirmed
 from tenring.tournaments.models import Registration, Relay, RelayAssignment, Tournament
 from tenring.tournaments.notifications import notify_users
 from tenring.tournaments.schedule.conflicts import get_athlete_conflicts, lock_schedule
-from tenring.tournaments.schedule.planning import Period
 from tenring.tournaments.schedule.views import get_start_list
 from tenring.tournaments.standings_version import invalidate_standings
 from tenring.tournaments.waitlist import update_offer_deadlines

@@ -13,7 +13,6 @@ from tenring.tournaments.models import (
     RegistrationStatus,
     Relay,
     RelayAssignment,
-    ResultStatus,
 )
 from tenring.tournaments.permissions import TournamentAccess
 from tenring.users.models import User
@@ -27,8 +26,6 @@ class StartListEntry:
     start_number: int
     division: str | None
     home_club: str
-    result_status: ResultStatus | None
-    is_out_of_competition: bool
     relay_number: int | None
     lane_name: str | None
 
@@ -67,8 +64,6 @@ def get_start_list(tournament_id: UUID) -> list[StartListEntry]:
             Registration.start_number,
             Registration.division,
             Registration.home_club,
-            Registration.result_status,
-            Registration.is_out_of_competition,
             Relay.number.label("relay_number"),
             Lane.name.label("lane_name"),
         )

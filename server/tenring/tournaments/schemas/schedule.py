@@ -4,9 +4,8 @@ from marshmallow import ValidationError, fields, post_load, validate, validates_
 
 from tenring.bookings.reservations import BookingCancellationConsentSchema
 from tenring.core.schemas import BaseSchema, BoundedInteger, Instant
+from tenring.lanes.periods import Period
 from tenring.lanes.service import MAX_LANE_COUNT
-from tenring.tournaments.models import ResultStatus
-from tenring.tournaments.schedule.planning import Period
 
 MAX_WINDOW_COUNT = 60
 MIN_RELAY_MINUTES = 10
@@ -54,13 +53,6 @@ class ScheduledEntrySchema(BaseSchema):
     start_number = fields.Integer(required=True)
     division = fields.String(required=True, allow_none=True)
     home_club = fields.String(required=True)
-
-
-class TournamentEntrySchema(ScheduledEntrySchema):
-    result_status = fields.Enum(ResultStatus, by_value=True, required=True, allow_none=True)
-    is_out_of_competition = fields.Boolean(required=True)
-    relay_number = fields.Integer(required=True, allow_none=True)
-    lane_name = fields.String(required=True, allow_none=True)
 
 
 class RelayAssignmentSchema(BaseSchema):

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tenring.clubs.models import Group
+from tenring.core.clock import clamp_to_now
 from tenring.core.errors import InvalidInputError
 from tenring.core.pagination import Page, fetch_page
 from tenring.extensions import db
@@ -51,7 +52,7 @@ def save_roll_call(
             f"date={day} is after the club's date={group.club.today}",
             {"field": "date"},
         )
-    entered_at = min(entered_at, datetime.now(UTC))
+    entered_at = clamp_to_now(entered_at)
     rows = [
         {"user_id": member.id, "status": statuses[member.id]}
         for member in group.members

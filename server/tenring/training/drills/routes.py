@@ -3,6 +3,7 @@ from uuid import UUID
 
 from flask_login import login_required
 
+from tenring.clubs.models import STAFF_ROLES
 from tenring.clubs.permissions import can_view_personal_data, require_acting_for, require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.errors import ForbiddenError
@@ -10,7 +11,6 @@ from tenring.core.events import commit_and_publish
 from tenring.core.pagination import Page, PageQuerySchema
 from tenring.core.queries import get_entity, lock_entity
 from tenring.training.drills import assignments, schemas, service
-from tenring.training.groups.permissions import STAFF_ROLES
 from tenring.training.models import Drill, DrillAssignment
 from tenring.users.current import current_user
 

@@ -1,10 +1,8 @@
 from uuid import UUID
 
-from tenring.clubs.models import Group, Membership, Role
+from tenring.clubs.models import STAFF_ROLES, Group, Membership, Role
 from tenring.clubs.permissions import require_membership
 from tenring.core.errors import ForbiddenError
-
-STAFF_ROLES = (Role.COACH, Role.ORGANIZER)
 
 
 def require_group_manager(user_id: UUID, group: Group) -> Membership:

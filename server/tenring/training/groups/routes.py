@@ -4,13 +4,13 @@ from uuid import UUID
 
 from flask_login import login_required
 
-from tenring.clubs.models import Group
+from tenring.clubs.models import STAFF_ROLES, Group
 from tenring.clubs.permissions import require_membership
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
 from tenring.core.queries import lock_entity
 from tenring.training.groups import schemas, service
-from tenring.training.groups.permissions import STAFF_ROLES, require_group_manager
+from tenring.training.groups.permissions import require_group_manager
 from tenring.users.current import current_user
 
 blueprint = ApiBlueprint("groups", __name__)

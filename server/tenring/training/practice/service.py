@@ -8,6 +8,7 @@ from sqlalchemy import Row, select
 
 from tenring.clubs.guardians import include_guardian_ids
 from tenring.clubs.models import Membership
+from tenring.core.clock import clamp_to_now
 from tenring.core.errors import InvalidInputError, NotFoundError
 from tenring.core.pagination import Page, fetch_page
 from tenring.core.queries import assign_values, find_replayed_entity
@@ -78,7 +79,7 @@ def save_session(
     if session is None or session.date != content["date"]:
         _validate_date(content["date"], utc_offset_minutes)
 
-    entered_at = min(entered_at, datetime.now(UTC))
+    entered_at = clamp_to_now(entered_at)
     if session and entered_at < session.entered_at:
         logger.info(
             "session_id=%s ignored superseded series_tenths=%s with entered_at=%s",
