@@ -1,5 +1,7 @@
-const { buildTournamentLink, createCompetition, typeOnKeypad } = require('../support/results');
+const { typeOnKeypad } = require('../support/keypad');
+const { createCompetition } = require('../support/results');
 const { captureScreen } = require('../support/screenshots');
+const { buildTournamentLink } = require('../support/tournaments');
 
 const createBracketOf64 = async () => {
   const { organizer, path } = await createCompetition([], { format: 'bracket' });

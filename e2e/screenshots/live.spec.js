@@ -1,6 +1,7 @@
 const { TEST_SETTINGS } = require('../../dev/stack/settings');
-const { buildTournamentLink, serveTestVideo } = require('../support/results');
+const { serveTestVideo } = require('../support/results');
 const { captureScreen } = require('../support/screenshots');
+const { buildTournamentLink } = require('../support/tournaments');
 
 const STREAM_URL = `${TEST_SETTINGS.previewUrl}/stream.webm`;
 const live = { login: 'follower', link: buildTournamentLink('Winter Open', '/live') };

@@ -1,8 +1,8 @@
 const { pressButton } = require('../support/phone');
 const { captureScreen } = require('../support/screenshots');
-const { buildDemoTournamentLink, buildEmptyTournamentOptions } = require('../support/tournaments');
+const { buildEmptyTournamentOptions, buildTournamentLink } = require('../support/tournaments');
 
-const link = buildDemoTournamentLink('Spring Cup', '/logistics');
+const link = buildTournamentLink('Spring Cup', '/logistics');
 
 captureScreen('Logistics', { login: 'organizer', link, hasStates: true });
 captureScreen('Logistics', {

@@ -1,11 +1,7 @@
+const { typeOnKeypad } = require('../support/keypad');
 const { pressButton } = require('../support/phone');
 const { captureScreen } = require('../support/screenshots');
-const {
-  createAthlete,
-  createPracticeSession,
-  tapTarget,
-  typeScore,
-} = require('../support/training');
+const { createAthlete, createPracticeSession, tapTarget } = require('../support/training');
 
 const TARGET_FILE =
   'Shot Number,Scan Number,Score,x,y\n1,1,10*,1.5,-0.8\n2,1,10,6.5,1.2\n3,1,9,8.2,-3\n4,1,10*,-2,3.1\n';
@@ -69,7 +65,7 @@ captureScreen('PracticeEntry', {
   name: 'PracticeEntry-series',
   login: createAthlete,
   link: buildEntryLink(6),
-  prepare: (page, t) => typeScore(page, '103.6', t('keypad.decimalSeparator')),
+  prepare: (page, t) => typeOnKeypad(page, '103.6', t('keypad.decimalSeparator')),
 });
 captureScreen('PracticeEntry', {
   name: 'PracticeEntry-shots',
@@ -77,9 +73,9 @@ captureScreen('PracticeEntry', {
   link: buildEntryLink(6),
   prepare: async (page, t) => {
     await selectMode(page, t('practice:modes.shots'));
-    await typeScore(page, '10');
+    await typeOnKeypad(page, '10');
     await pressButton(page, t('practice:entry.saveShot'));
-    await typeScore(page, '10.6', t('keypad.decimalSeparator'));
+    await typeOnKeypad(page, '10.6', t('keypad.decimalSeparator'));
   },
 });
 captureScreen('PracticeEntry', {

@@ -2,8 +2,9 @@ const path = require('node:path');
 const { ROOT_DIRECTORY } = require('../../dev/stack/settings');
 const { createClub, signInToDemoClub } = require('../support/accounts');
 const { expect, test } = require('../support/phone');
-const { buildTournamentLink, createCompetition } = require('../support/results');
+const { createCompetition } = require('../support/results');
 const { captureScreen } = require('../support/screenshots');
+const { buildTournamentLink } = require('../support/tournaments');
 
 const createEmptyCompetition = async () => (await createCompetition([])).organizer;
 const getOwnResultsLink = account => `/athletes/${account.user.id}/results`;

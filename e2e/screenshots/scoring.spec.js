@@ -1,6 +1,8 @@
+const { typeOnKeypad } = require('../support/keypad');
 const { pressButton } = require('../support/phone');
-const { buildTournamentLink, createCompetition, typeOnKeypad } = require('../support/results');
+const { createCompetition } = require('../support/results');
 const { captureScreen } = require('../support/screenshots');
+const { buildTournamentLink } = require('../support/tournaments');
 
 const scoreEntry = { login: 'organizer', link: buildTournamentLink('Winter Open', '/score-entry') };
 const scoreImport = {

@@ -1,7 +1,7 @@
 const { createAccount, createClub, signInToDemoClub } = require('../support/accounts');
 const { pressButton } = require('../support/phone');
 const { captureScreen } = require('../support/screenshots');
-const { buildDemoTournamentLink, buildEmptyTournamentOptions } = require('../support/tournaments');
+const { buildEmptyTournamentOptions, buildTournamentLink } = require('../support/tournaments');
 
 const captureDetail = (variant, login, link, options) =>
   captureScreen('TournamentDetail', {
@@ -12,7 +12,7 @@ const captureDetail = (variant, login, link, options) =>
   });
 
 const buildEntryLink = filter => async account => {
-  const path = await buildDemoTournamentLink('Spring Cup')(account);
+  const path = await buildTournamentLink('Spring Cup')(account);
   const { items } = await account.get(`${path}/registrations?filter=${filter}`);
   return `${path}/entries/${items[0].id}`;
 };
@@ -24,16 +24,16 @@ captureScreen('Tournaments', {
   link: '/tournaments',
 });
 
-captureDetail('running', 'athlete', buildDemoTournamentLink('Winter Open'), { hasStates: true });
-captureDetail('offer', 'athlete', buildDemoTournamentLink('Spring Cup'));
-captureDetail('open', 'guardian', buildDemoTournamentLink('League Night'));
-captureDetail('organizer', 'organizer', buildDemoTournamentLink('Winter Open'));
-captureDetail('draft', 'organizer', buildDemoTournamentLink('Smallbore Classic'));
-captureDetail('menu', 'organizer', buildDemoTournamentLink('Spring Cup'), {
+captureDetail('running', 'athlete', buildTournamentLink('Winter Open'), { hasStates: true });
+captureDetail('offer', 'athlete', buildTournamentLink('Spring Cup'));
+captureDetail('open', 'guardian', buildTournamentLink('League Night'));
+captureDetail('organizer', 'organizer', buildTournamentLink('Winter Open'));
+captureDetail('draft', 'organizer', buildTournamentLink('Smallbore Classic'));
+captureDetail('menu', 'organizer', buildTournamentLink('Spring Cup'), {
   prepare: (page, t) => pressButton(page, t('tournaments:menu.title')),
 });
-captureDetail('schedule', 'athlete', buildDemoTournamentLink('Winter Open', '?tab=schedule'));
-captureDetail('move', 'organizer', buildDemoTournamentLink('Winter Open', '?tab=schedule'), {
+captureDetail('schedule', 'athlete', buildTournamentLink('Winter Open', '?tab=schedule'));
+captureDetail('move', 'organizer', buildTournamentLink('Winter Open', '?tab=schedule'), {
   prepare: page => pressButton(page, 'Lane 6'),
 });
 captureScreen('TournamentDetail', {
@@ -50,36 +50,34 @@ captureScreen('TournamentForm', {
 });
 captureScreen('TournamentSharing', {
   login: 'organizer',
-  link: buildDemoTournamentLink('Spring Cup', '/sharing'),
+  link: buildTournamentLink('Spring Cup', '/sharing'),
 });
 captureScreen('ScheduleForm', {
   login: 'organizer',
-  link: buildDemoTournamentLink('Spring Cup', '/schedule-form'),
+  link: buildTournamentLink('Spring Cup', '/schedule-form'),
 });
 
 captureScreen('Registration', {
   login: 'guardian',
-  link: buildDemoTournamentLink('League Night', '/register'),
+  link: buildTournamentLink('League Night', '/register'),
 });
 captureScreen('Registration', {
   name: 'Registration-ineligible',
   login: 'athlete',
-  link: buildDemoTournamentLink('League Night', '/register'),
+  link: buildTournamentLink('League Night', '/register'),
 });
 captureScreen('EntryLink', {
   login: createAccount,
   link: async () => {
     const organizer = await signInToDemoClub('organizer');
-    const { entryUrl } = await organizer.get(
-      await buildDemoTournamentLink('League Night')(organizer),
-    );
+    const { entryUrl } = await organizer.get(await buildTournamentLink('League Night')(organizer));
     return entryUrl.replace(/.*\/open/, '');
   },
 });
 
 captureScreen('EntryList', {
   login: 'organizer',
-  link: buildDemoTournamentLink('Spring Cup', '/entries'),
+  link: buildTournamentLink('Spring Cup', '/entries'),
   hasStates: true,
 });
 captureScreen('EntryList', { name: 'EntryList-empty', ...buildEmptyTournamentOptions('/entries') });
@@ -91,5 +89,5 @@ captureScreen('EntryDetail', {
 });
 captureScreen('LateEntry', {
   login: 'organizer',
-  link: buildDemoTournamentLink('Spring Cup', '/late-entry'),
+  link: buildTournamentLink('Spring Cup', '/late-entry'),
 });

@@ -19,12 +19,6 @@ const createCompetition = async (names, tournamentValues) => {
   return { club, organizer, tournament, entries, saveScore, path: `/tournaments/${tournament.id}` };
 };
 
-const typeOnKeypad = async (page, text, decimalLabel = 'Decimal point') => {
-  for (const key of text) {
-    await page.getByRole('button', { name: key === '.' ? decimalLabel : key, exact: true }).click();
-  }
-};
-
 /** Answers requests for `url` with a short video of a target, which the browser records. */
 const serveTestVideo = async (page, url) => {
   const bytes = await page.evaluate(async () => {
@@ -53,12 +47,4 @@ const serveTestVideo = async (page, url) => {
   );
 };
 
-/** Returns a screenshot `link` to `suffix` under the path of the tournament called `name`. */
-const buildTournamentLink = (name, suffix) => async account => {
-  const [{ membership }] = await account.get('/memberships');
-  const query = new URLSearchParams({ search: name });
-  const { items } = await account.get(`/clubs/${membership.club.id}/tournaments?${query}`);
-  return `/tournaments/${items[0].id}${suffix}`;
-};
-
-module.exports = { buildTournamentLink, createCompetition, serveTestVideo, typeOnKeypad };
+module.exports = { createCompetition, serveTestVideo };

@@ -39,11 +39,13 @@ const addGuestEntries = async (organizer, tournament, names, values = {}) => {
   return entries;
 };
 
-/** Returns a `link` for `captureScreen` to the seeded tournament with this name. */
-const buildDemoTournamentLink =
+/** Returns a screenshot `link` to `suffix` under the path of the tournament called `name`. */
+const buildTournamentLink =
   (name, suffix = '') =>
   async account => {
-    const { items } = await account.get(`/clubs/${account.club.id}/tournaments?search=${name}`);
+    const [{ membership }] = await account.get('/memberships');
+    const query = new URLSearchParams({ search: name });
+    const { items } = await account.get(`/clubs/${membership.club.id}/tournaments?${query}`);
     return `/tournaments/${items[0].id}${suffix}`;
   };
 
@@ -59,7 +61,7 @@ const buildEmptyTournamentOptions = suffix => ({
 
 module.exports = {
   addGuestEntries,
-  buildDemoTournamentLink,
+  buildTournamentLink,
   buildEmptyTournamentOptions,
   publishTournament,
   registerAthlete,

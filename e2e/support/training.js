@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const moment = require('moment-timezone');
 const { createClub, createMember } = require('./accounts');
+const { typeOnKeypad } = require('./keypad');
 const { pressButton } = require('./phone');
 
 const TIMEZONE = 'Europe/Berlin';
@@ -39,16 +40,8 @@ const createPracticeSession = (athlete, scores, values = {}) =>
 const listPracticeSessions = async athlete =>
   (await athlete.get(`/users/${athlete.user.id}/practice-sessions`)).items;
 
-const typeScore = async (page, text, decimalKeyName = 'Decimal point') => {
-  for (const key of text) {
-    await page
-      .getByRole('button', { name: key === '.' ? decimalKeyName : key, exact: true })
-      .click();
-  }
-};
-
 const enterSeries = async (page, text) => {
-  await typeScore(page, text);
+  await typeOnKeypad(page, text);
   await pressButton(page, 'Save series');
 };
 
@@ -66,5 +59,4 @@ module.exports = {
   getDate,
   listPracticeSessions,
   tapTarget,
-  typeScore,
 };

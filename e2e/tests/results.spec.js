@@ -1,7 +1,8 @@
 const { TEST_SETTINGS } = require('../../dev/stack/settings');
 const { createMember } = require('../support/accounts');
+const { typeOnKeypad } = require('../support/keypad');
 const { expect, pressButton, test } = require('../support/phone');
-const { createCompetition, serveTestVideo, typeOnKeypad } = require('../support/results');
+const { createCompetition, serveTestVideo } = require('../support/results');
 
 test('acceptance check 5: at 580.0 each, 25 inner tens rank above 20', async ({ openPhone }) => {
   const { organizer, entries, saveScore, path } = await createCompetition([

@@ -1,6 +1,7 @@
 const { createMember } = require('../support/accounts');
+const { typeOnKeypad } = require('../support/keypad');
 const { expect, pressButton, setAirplaneMode, test } = require('../support/phone');
-const { createCompetition, typeOnKeypad } = require('../support/results');
+const { createCompetition } = require('../support/results');
 
 const enterScore = async (page, text, saveLabel) => {
   await expect(page.getByRole('button', { name: saveLabel })).toBeVisible();

@@ -1,7 +1,4 @@
 export const PODIUM_RANK_COUNT = 3;
-const SCORABLE_STATUSES = ['open', 'closed', 'running'];
-
-export const acceptsScores = tournament => SCORABLE_STATUSES.includes(tournament.status);
 
 export const isOnPodium = ({ rank }) => rank !== null && rank <= PODIUM_RANK_COUNT;
 

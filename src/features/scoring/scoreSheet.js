@@ -4,12 +4,16 @@ import { sumScores } from '../disciplines/scores';
 
 export const findScore = (athlete, series) => athlete.scores.find(score => score.series === series);
 
+// A refused write stays queued until it is discarded, and must not hide the score that counts.
+const hidesCountedScore = (syncState, score) =>
+  syncState === 'failed' && score !== undefined && score.syncState !== 'failed';
+
 /** Returns `athletes` with the scores of `useLocalWrites` in place of the server's. */
 export const applyLocalScores = (athletes, writes) => {
   const athletesById = new Map(athletes.map(athlete => [athlete.userId, athlete]));
   writes.forEach(({ body: { userId, series, score, innerTens }, syncState }) => {
     const athlete = athletesById.get(userId);
-    if (athlete) {
+    if (athlete && !hidesCountedScore(syncState, findScore(athlete, series))) {
       const otherScores = athlete.scores.filter(other => other.series !== series);
       const scores = [...otherScores, { series, score, innerTens, syncState }];
       athletesById.set(userId, { ...athlete, scores });

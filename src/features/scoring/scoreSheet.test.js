@@ -68,6 +68,14 @@ test('a local score replaces the fetched one of its series', () => {
   expect(athlete.scores).toEqual([{ series: 1, score: 101, innerTens: 4, syncState: 'pending' }]);
 });
 
+test('a refused score does not replace the fetched one', () => {
+  const write = { body: { ...buildPosition(1, 1), score: 101 }, syncState: 'failed' };
+
+  const [athlete] = applyLocalScores([buildSheetAthlete(1, { scores: [100] })], [write]);
+
+  expect(getTotal(athlete)).toBe(100);
+});
+
 test('the total is exact and deducts penalties', () => {
   const athlete = buildSheetAthlete(1, {
     scores: [104.1, 103.8],

@@ -10,14 +10,26 @@ const useScorePosition = (athletes, seriesCount) => {
   const getInitialPosition = () =>
     findFirstPosition(athletes, seriesCount) ?? getOpenPosition(athletes[0], seriesCount);
 
-  const [selectedPosition, selectPosition] = useState(getInitialPosition);
+  const [selectedPosition, setSelectedPosition] = useState(getInitialPosition);
+  // The open position that a correction of the last score interrupted.
+  const [resumePosition, setResumePosition] = useState(null);
   // The selected athlete can withdraw while the screen is open.
   const position = findAthlete(selectedPosition) ? selectedPosition : getInitialPosition();
   const athlete = findAthlete(position);
   const savedScore = findScore(athlete, position.series);
-  // After a correction, the keypad returns to the same athlete's open series.
+  // After any other correction, the keypad returns to the same athlete's open series.
   const entryOrder = savedScore ? 'series' : preferredOrder;
-  const nextPosition = findNextPosition(athletes, position, { seriesCount, entryOrder });
+  const nextPosition =
+    resumePosition ?? findNextPosition(athletes, position, { seriesCount, entryOrder });
+
+  const selectPosition = newPosition => {
+    setResumePosition(null);
+    setSelectedPosition(newPosition);
+  };
+  const startCorrection = correctedPosition => {
+    setResumePosition(savedScore ? resumePosition : position);
+    setSelectedPosition(correctedPosition);
+  };
 
   return {
     position,
@@ -26,6 +38,7 @@ const useScorePosition = (athletes, seriesCount) => {
     nextPosition,
     nextAthlete: findAthlete(nextPosition),
     selectPosition,
+    startCorrection,
   };
 };
 

@@ -1,3 +1,5 @@
+import { matchesSearch } from './athleteSearch';
+
 // A "group" is a relay, by its number, or the entries without a lane.
 export const UNASSIGNED_GROUP = 0;
 
@@ -15,14 +17,7 @@ export const listScheduleRows = ({ relays, unassignedEntries }) => [
 ];
 
 export const searchScheduleRows = (rows, search) =>
-  rows.filter(
-    ({ entry }) =>
-      entry &&
-      (String(entry.startNumber) === search ||
-        [entry.name, entry.homeClub].some(text =>
-          text.toLowerCase().includes(search.toLowerCase()),
-        )),
-  );
+  rows.filter(({ entry }) => entry && matchesSearch(entry, search));
 
 /** The group of the viewer's athlete, else the current or next relay, else the first group. */
 export const getInitialGroup = (schedule, athleteIds, now) => {

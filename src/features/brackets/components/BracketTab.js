@@ -10,7 +10,7 @@ import {
   Skeleton,
 } from '../../../components';
 import Podium from '../../results/components/Podium';
-import { acceptsScores } from '../../results/standings';
+import { isActive } from '../../tournaments/status';
 import { formatMatchTitle, formatRound } from '../labels';
 import { listNextMatches } from '../matches';
 import useBracket from '../useBracket';
@@ -36,7 +36,7 @@ const BracketTab = ({ tournament }) => {
   const isLastRound = round === roundCount;
   const roundMatches = matches.filter(match => match.round === round);
   const medalists = query.currentData?.placements.filter(item => item.division === division) ?? [];
-  const isEditable = tournament.isOfficial && acceptsScores(tournament);
+  const isEditable = tournament.isOfficial && isActive(tournament);
 
   const renderMatch = match => (
     <MatchCard

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useScheduleMatchesMutation } from '../../../api';
 import {
   Banner,
-  ChipField,
   DateField,
   FormScreen,
   StepperField,
@@ -12,9 +11,10 @@ import {
   useToast,
 } from '../../../components';
 import { toInstant } from '../../../utils/dates';
-import { yup } from '../../../utils/validation';
+import { buildMessage, yup } from '../../../utils/validation';
 import useBookingCancellationConsent from '../../bookings/useBookingCancellationConsent';
 import { useCurrentClub } from '../../clubs/hooks';
+import LaneChoiceField from '../../range/components/LaneChoiceField';
 
 export const LANES_PER_MATCH = 2;
 const DEFAULT_LANE_COUNT = 8;
@@ -23,7 +23,7 @@ const DEFAULT_DURATION_MINUTES = 20;
 const SCHEMA = yup.object({
   date: yup.string().required(),
   time: yup.string().required(),
-  laneIds: yup.array().min(LANES_PER_MATCH),
+  laneIds: yup.array().min(LANES_PER_MATCH, buildMessage('brackets:schedule.lanesHint')),
 });
 
 const MatchScheduleForm = ({ tournament, lanes }) => {
@@ -92,14 +92,7 @@ const MatchScheduleForm = ({ tournament, lanes }) => {
         hint={t('schedule.durationHint')}
         {...DURATION_MINUTES}
       />
-      <ChipField
-        control={control}
-        name="laneIds"
-        label={t('schedule.lanes')}
-        hint={t('schedule.lanesHint')}
-        options={lanes.map(lane => ({ value: lane.id, label: lane.name }))}
-        isMultiple
-      />
+      <LaneChoiceField control={control} name="laneIds" label={t('schedule.lanes')} lanes={lanes} />
       {consentSheet}
     </FormScreen>
   );

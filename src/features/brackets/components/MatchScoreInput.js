@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Card, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { formatNumber, getDecimalSeparator } from '../../../utils/numbers';
+import { formatNumber } from '../../../utils/numbers';
 import { getPersonName } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
-import { applyScoreKey } from '../../disciplines/scores';
+import { applyScoreKey, formatScoreText } from '../../disciplines/scores';
 
 const formatSavedScore = score => (score === null ? '–' : formatNumber(score));
 
@@ -65,7 +65,7 @@ const MatchScoreInput = ({ ref, sides }) => {
               adjustsFontSizeToFit
               isNumeric
             >
-              {texts[index].replace('.', getDecimalSeparator()) || formatSavedScore(side.score)}
+              {formatScoreText(texts[index]) || formatSavedScore(side.score)}
             </Text>
           </Card>
         ))}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery } from '../../../api';
-import { EmptyState, QueryView, Screen } from '../../../components';
+import { EmptyState, QueryScreen, Screen } from '../../../components';
 import useStandings from '../../results/useStandings';
 import BracketForm from '../components/BracketForm';
 import { listCandidates, MIN_QUALIFIER_COUNT } from '../seeds';
@@ -10,23 +10,29 @@ const BracketFormScreen = ({ route }) => {
   const { t } = useTranslation('brackets');
   const tournamentQuery = useGetTournamentQuery({ tournamentId });
   const { query: standingsQuery, rows } = useStandings(tournamentId);
-  const tournament = tournamentQuery.currentData;
+  const title = t('generate');
 
-  if (tournament && listCandidates(rows).length >= MIN_QUALIFIER_COUNT) {
-    return <BracketForm tournament={tournament} rows={rows} />;
-  }
+  const renderForm = tournament =>
+    listCandidates(rows).length >= MIN_QUALIFIER_COUNT ? (
+      <BracketForm tournament={tournament} rows={rows} />
+    ) : (
+      <Screen title={title} subtitle={tournament.name}>
+        <EmptyState
+          icon="tournament"
+          title={t('form.tooFewAthletes')}
+          message={t('errors.not_enough_qualifiers')}
+        />
+      </Screen>
+    );
+
   return (
-    <Screen title={t('generate')} subtitle={tournament?.name}>
-      <QueryView query={tournament ? standingsQuery : tournamentQuery}>
-        {() => (
-          <EmptyState
-            icon="tournament"
-            title={t('form.tooFewAthletes')}
-            message={t('errors.not_enough_qualifiers')}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={tournamentQuery} title={title}>
+      {tournament => (
+        <QueryScreen query={standingsQuery} title={title}>
+          {() => renderForm(tournament)}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery } from '../../../api';
 import { Banner, EmptyState, Gutter, QueryView, Screen, Skeleton } from '../../../components';
 import { joinDetails } from '../../../utils/text';
-import { acceptsScores } from '../../results/standings';
+import { isActive } from '../../tournaments/status';
 import MatchHistory from '../components/MatchHistory';
 import MatchPad from '../components/MatchPad';
 import { formatMatchTitle } from '../labels';
@@ -18,14 +18,14 @@ const MatchResultScreen = ({ route }) => {
   const match = matches.find(other => other.id === matchId && hasBothAthletes(other));
   const subtitle = joinDetails(match && formatMatchTitle(match), match?.division, tournament?.name);
 
-  if (match && tournament?.isOfficial && acceptsScores(tournament)) {
+  if (match && tournament?.isOfficial && isActive(tournament)) {
     return <MatchPad tournament={tournament} matches={matches} match={match} subtitle={subtitle} />;
   }
 
   const renderContent = () =>
     match ? (
       <>
-        {!acceptsScores(tournament) && (
+        {!isActive(tournament) && (
           <Gutter>
             <Banner icon="lock-outline" message={t(`scoring:locked.${tournament.status}`)} />
           </Gutter>

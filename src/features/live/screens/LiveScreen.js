@@ -36,7 +36,9 @@ const LiveScreen = ({ navigation, route }) => {
       <SectionHeader
         title={t('latestScores')}
         actionLabel={t('standings')}
-        onAction={() => navigation.navigate('TournamentDetail', { tournamentId, tab: 'standings' })}
+        onAction={() =>
+          navigation.navigate('TournamentDetail', { tournamentId, tab: 'standings' }, { pop: true })
+        }
       />
       <LatestScores ticker={ticker} />
     </>

@@ -4,12 +4,13 @@ import { useDeleteLogisticsItemMutation } from '../../../api';
 import { IconButton, useAction } from '../../../components';
 
 /** @param {{item: import('../../../api/generated/types').LogisticsItem}} props */
-const DeleteItemButton = ({ item }) => {
+const DeleteItemButton = ({ item, form }) => {
   const { t } = useTranslation('logistics');
   const navigation = useNavigation();
   const [deleteLogisticsItem] = useDeleteLogisticsItemMutation();
   const [deleteItem, isDeleting] = useAction(
     async () => {
+      form.reset();
       await deleteLogisticsItem({ itemId: item.id }).unwrap();
       navigation.goBack();
     },

@@ -78,7 +78,7 @@ const ItemForm = ({ tournamentId, checklist, item }) => {
       form={form}
       title={t(item ? 'item' : 'addItem')}
       subtitle={checklist.tournamentName}
-      actions={item && isOrganizer && <DeleteItemButton item={item} />}
+      actions={item && isOrganizer && <DeleteItemButton item={item} form={form} />}
     >
       {item && !isOrganizer ? (
         <ListGroup>

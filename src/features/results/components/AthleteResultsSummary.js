@@ -6,6 +6,7 @@ import { sumValues } from '../../../utils/arrays';
 import { formatDate } from '../../../utils/dates';
 import { formatDecimal } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
+import { useDisciplineOptions } from '../../disciplines/hooks';
 import { getAverage, isOnPodium } from '../standings';
 import useScoreFormatter from '../useScoreFormatter';
 
@@ -17,6 +18,7 @@ const AthleteResultsSummary = ({ results }) => {
   const disciplineKeys = [...new Set(results.map(result => result.tournament.discipline))];
   const [selectedKey, setSelectedKey] = useState(null);
   const disciplineKey = disciplineKeys.includes(selectedKey) ? selectedKey : disciplineKeys[0];
+  const disciplineOptions = useDisciplineOptions(disciplineKeys);
   const formatScore = useScoreFormatter(disciplineKey);
 
   const shownResults = results.filter(result => result.tournament.discipline === disciplineKey);
@@ -33,7 +35,7 @@ const AthleteResultsSummary = ({ results }) => {
       {disciplineKeys.length > 1 && (
         <ChipBar
           isInset
-          options={disciplineKeys.map(key => ({ value: key, label: t(`disciplines.${key}`) }))}
+          options={disciplineOptions}
           value={disciplineKey}
           onChange={setSelectedKey}
         />

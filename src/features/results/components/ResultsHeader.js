@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { api, useGetBracketQuery } from '../../../api';
 import { SectionHeader, TileGrid, useCsvExport } from '../../../components';
-import { acceptsScores, isOnPodium } from '../standings';
+import { isActive } from '../../tournaments/status';
+import { isOnPodium } from '../standings';
 import useScoreFormatter from '../useScoreFormatter';
 import Podium from './Podium';
 
@@ -45,7 +46,7 @@ const ResultsHeader = ({ tournament, rows, division }) => {
 
   return (
     <>
-      {tournament.isOfficial && acceptsScores(tournament) && <TileGrid tiles={tiles} />}
+      {tournament.isOfficial && isActive(tournament) && <TileGrid tiles={tiles} />}
       {medalists.length > 0 && <Podium medalists={medalists} />}
       {rows.length > 0 && (
         <SectionHeader

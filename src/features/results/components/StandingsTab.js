@@ -3,7 +3,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, ListGroup, QueryList } from '../../../components';
 import { toggleItem } from '../../../utils/arrays';
-import { acceptsScores, findViewerRelation } from '../standings';
+import { isActive } from '../../tournaments/status';
+import { findViewerRelation } from '../standings';
 import useStandings from '../useStandings';
 import DivisionBar from './DivisionBar';
 import StandingRow from './StandingRow';
@@ -18,7 +19,7 @@ const StandingsTab = ({ tournament }) => {
   const { query, rows, division, setDivision } = useStandings(tournament.id);
   const [toggledIds, setToggledIds] = useState([]);
   const toggleRow = useCallback(userId => setToggledIds(ids => toggleItem(ids, userId)), []);
-  const canScore = tournament.isOfficial && acceptsScores(tournament);
+  const canScore = tournament.isOfficial && isActive(tournament);
   const openScoreEntry = () => navigation.navigate('ScoreEntry', { tournamentId: tournament.id });
 
   const getRowProps = row => {

@@ -14,14 +14,11 @@ import {
 } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import ResultStatusBadge from '../../results/components/ResultStatusBadge';
+import { matchesSearch } from '../../tournaments/athleteSearch';
 import { formatAthleteDetails, formatRelay } from '../labels';
 import { getTotal } from '../scoreSheet';
 import LaneTile from './LaneTile';
 import SyncStateIcon from './SyncStateIcon';
-
-const matchesSearch = (athlete, search) =>
-  athlete.name.toLowerCase().includes(search.toLowerCase()) ||
-  String(athlete.startNumber) === search;
 
 const getSyncState = ({ scores }) =>
   ['failed', 'pending'].find(state => scores.some(score => score.syncState === state)) ?? 'synced';

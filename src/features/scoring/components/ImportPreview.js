@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import ResultStatusBadge from '../../results/components/ResultStatusBadge';
-import { formatStartNumber } from '../labels';
+import { formatStartNumber } from '../../tournaments/labels';
 
 /** @param {{preview: import('../../../api/generated/types').ScoreImportResult}} props */
 const ImportPreview = ({ preview, formatScore }) => {
@@ -32,15 +32,15 @@ const ImportPreview = ({ preview, formatScore }) => {
       {preview.replacedScoreCount > 0 && (
         <Banner tone="warning" message={t('import.replacedNotice')} />
       )}
-      <SectionHeader title={t('import.athleteCount', { count: preview.athleteCount })} />
+      <SectionHeader title={t('tournaments:athletes', { count: preview.athleteCount })} />
       <ListGroup>
         {preview.athletes.map((athlete, index) => (
           <ListRow
             key={index}
-            title={athlete.name || formatStartNumber(athlete.startNumber)}
+            title={athlete.name || formatStartNumber(athlete)}
             subtitle={joinDetails(
               t('import.seriesCount', { count: athlete.seriesCount }),
-              athlete.isNewGuest ? t('import.newGuest') : formatStartNumber(athlete.startNumber),
+              athlete.isNewGuest ? t('import.newGuest') : formatStartNumber(athlete),
             )}
             trailing={
               <Row gap="sm">

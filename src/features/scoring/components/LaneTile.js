@@ -1,8 +1,9 @@
-import NumberTile from '../../../components/display/NumberTile';
+import { NumberTile } from '../../../components';
+import { getLaneNumber } from '../../tournaments/labels';
 
-/** The number in the athlete's lane name, or else the start number. */
-const LaneTile = ({ athlete }) => (
-  <NumberTile number={athlete.laneName?.match(/\d+/g)?.at(-1) ?? athlete.startNumber} />
+/** The short name of the athlete's lane, or else the start number. */
+const LaneTile = ({ athlete: { laneName, startNumber } }) => (
+  <NumberTile number={(laneName && getLaneNumber(laneName)) ?? startNumber} />
 );
 
 export default LaneTile;

@@ -13,8 +13,8 @@ import { formatNumber } from '../../../utils/numbers';
 import { getPersonName } from '../../../utils/people';
 import { joinDetails } from '../../../utils/text';
 import { yup } from '../../../utils/validation';
+import { formatStartNumber } from '../../tournaments/labels';
 import buildPointsSchema from '../buildPointsSchema';
-import { formatStartNumber } from '../labels';
 import PenaltyList from './PenaltyList';
 
 const STATUSES = ['dns', 'dnf', 'dsq'];
@@ -52,7 +52,7 @@ const ResultForm = ({ tournament, athlete }) => {
     <FormScreen
       form={form}
       title={t('result.title')}
-      subtitle={joinDetails(getPersonName(athlete), formatStartNumber(athlete.startNumber))}
+      subtitle={joinDetails(getPersonName(athlete), formatStartNumber(athlete))}
     >
       <ChipField
         control={form.control}

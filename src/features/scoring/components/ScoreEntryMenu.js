@@ -26,7 +26,7 @@ const ScoreEntryMenu = ({ tournament, athlete }) => {
 
   const openScreen = (name, params) => {
     setIsOpen(false);
-    navigation.navigate(name, { tournamentId: tournament.id, ...params });
+    navigation.navigate(name, { tournamentId: tournament.id, ...params }, { pop: true });
   };
 
   return (

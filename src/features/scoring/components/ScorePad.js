@@ -28,8 +28,15 @@ const ScorePad = ({ tournament, athletes, discipline }) => {
   const { haptics } = useServices();
   const formatScore = useScoreFormatter(discipline.key);
   const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
-  const { position, athlete, savedScore, nextPosition, nextAthlete, selectPosition } =
-    useScorePosition(athletes, seriesCount);
+  const {
+    position,
+    athlete,
+    savedScore,
+    nextPosition,
+    nextAthlete,
+    selectPosition,
+    startCorrection,
+  } = useScorePosition(athletes, seriesCount);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [lastSave, setLastSave] = useState(null);
   const inputRef = useRef(null);
@@ -102,7 +109,7 @@ const ScorePad = ({ tournament, athletes, discipline }) => {
           icon="check"
           message={lastSave.label}
           actionLabel={t('correct')}
-          onAction={() => selectPosition(lastSave.position)}
+          onAction={() => startCorrection(lastSave.position)}
         />
       )}
       {isPickerOpen && (

@@ -4,14 +4,8 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import { Banner, Card, Row, Stepper, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { getDecimalSeparator } from '../../../utils/numbers';
-import { applyScoreKey, formatScore, validateSeries } from '../../disciplines/scores';
-
-const THREE_DIGITS = /^\d{3}$/;
-
-/** A fourth digit can only be the decimal, so 1036 is read as 103.6. */
-const applyKey = (text, key) =>
-  applyScoreKey(THREE_DIGITS.test(text) && /\d/.test(key) ? `${text}.` : text, key);
+import { formatScore, formatScoreText, validateSeries } from '../../disciplines/scores';
+import useScoreText from '../../disciplines/useScoreText';
 
 /**
  * The score being typed and its inner tens. The state is here, so that a key press renders nothing
@@ -19,18 +13,17 @@ const applyKey = (text, key) =>
  */
 const SeriesInput = ({ ref, series, savedScore, discipline, isCompact }) => {
   const { t } = useTranslation('scoring');
-  const [text, setText] = useState('');
+  const { text, score, pressKey } = useScoreText(savedScore?.score);
   const [editedInnerTens, setEditedInnerTens] = useState(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
-  const score = text ? Number(text) : (savedScore?.score ?? null);
   // Null means "not counted", which keeps an imported total of inner tens in force.
   const innerTens = editedInnerTens ?? savedScore?.innerTens ?? null;
   const error = score !== null && validateSeries(discipline, score, innerTens ?? 0);
   const isMissing = score === null && wasSubmitted;
 
   useImperativeHandle(ref, () => ({
-    pressKey: key => setText(currentText => applyKey(currentText, key)),
+    pressKey,
     readValue: () => {
       setWasSubmitted(true);
       return score === null || error ? null : { score, innerTens };
@@ -55,7 +48,7 @@ const SeriesInput = ({ ref, series, savedScore, discipline, isCompact }) => {
             adjustsFontSizeToFit
             isNumeric
           >
-            {text ? text.replace('.', getDecimalSeparator()) : formatScore(score, discipline)}
+            {formatScoreText(text) || formatScore(score, discipline)}
           </Text>
         </Card>
         <Card style={[cardStyle, styles.innerTensCard]}>

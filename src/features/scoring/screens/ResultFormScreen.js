@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetScoreSheetQuery } from '../../../api';
-import { EmptyState, QueryView, Screen } from '../../../components';
+import { EmptyState, QueryScreen, Screen } from '../../../components';
 import ResultForm from '../components/ResultForm';
 
 const ResultFormScreen = ({ route }) => {
@@ -9,15 +9,18 @@ const ResultFormScreen = ({ route }) => {
   const query = useGetScoreSheetQuery({ tournamentId });
   const athlete = query.currentData?.athletes.find(other => other.userId === userId);
 
-  if (athlete) {
-    return <ResultForm tournament={query.currentData.tournament} athlete={athlete} />;
-  }
   return (
-    <Screen title={t('result.title')}>
-      <QueryView query={query}>
-        {() => <EmptyState icon="account-off" title={t('errors.athlete_not_entered')} />}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={query} title={t('result.title')}>
+      {({ tournament }) =>
+        athlete ? (
+          <ResultForm tournament={tournament} athlete={athlete} />
+        ) : (
+          <Screen title={t('result.title')}>
+            <EmptyState icon="account-off" title={t('errors.athlete_not_entered')} />
+          </Screen>
+        )
+      }
+    </QueryScreen>
   );
 };
 

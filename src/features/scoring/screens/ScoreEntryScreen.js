@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetScoreSheetQuery } from '../../../api';
-import { isTransientError } from '../../../api/errors';
-import { EmptyState, QueryView, Screen, Skeleton } from '../../../components';
+import { EmptyState, QueryScreen, Screen, ScrollContent, Skeleton } from '../../../components';
 import { useDiscipline } from '../../disciplines/hooks';
 import useLiveRefetch from '../../live/useLiveRefetch';
-import { acceptsScores } from '../../results/standings';
+import { isActive } from '../../tournaments/status';
 import ScorePad from '../components/ScorePad';
 import { applyLocalScores } from '../scoreSheet';
 import useLocalWrites from '../useLocalWrites';
@@ -23,15 +22,10 @@ const ScoreEntryScreen = ({ navigation, route }) => {
     [sheet, localScores],
   );
 
-  const isRefused = query.isError && !isTransientError(query.error);
-  if (discipline && athletes.length > 0 && acceptsScores(sheet.tournament) && !isRefused) {
-    return <ScorePad tournament={sheet.tournament} athletes={athletes} discipline={discipline} />;
-  }
-
   const skeleton = <Skeleton cardHeights={[128, 104, 320]} rowCount={0} />;
 
-  const renderUnavailable = ({ tournament }) => {
-    if (!acceptsScores(tournament)) {
+  const renderEmptyState = tournament => {
+    if (!isActive(tournament)) {
       return (
         <EmptyState
           icon="lock"
@@ -43,7 +37,7 @@ const ScoreEntryScreen = ({ navigation, route }) => {
         />
       );
     }
-    return discipline ? (
+    return (
       <EmptyState
         icon="account-group"
         title={t('results:noEntries')}
@@ -52,17 +46,27 @@ const ScoreEntryScreen = ({ navigation, route }) => {
         actionIcon="table-arrow-up"
         onAction={() => navigation.navigate('ScoreImport', { tournamentId })}
       />
-    ) : (
-      skeleton
     );
   };
 
+  const renderScreen = ({ tournament }) =>
+    discipline && athletes.length > 0 && isActive(tournament) ? (
+      <ScorePad
+        key={tournamentId}
+        tournament={tournament}
+        athletes={athletes}
+        discipline={discipline}
+      />
+    ) : (
+      <Screen title={t('title')} subtitle={tournament.name}>
+        {discipline ? <ScrollContent>{renderEmptyState(tournament)}</ScrollContent> : skeleton}
+      </Screen>
+    );
+
   return (
-    <Screen title={t('title')} subtitle={sheet?.tournament.name}>
-      <QueryView query={query} skeleton={skeleton}>
-        {renderUnavailable}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={query} title={t('title')} skeleton={skeleton}>
+      {renderScreen}
+    </QueryScreen>
   );
 };
 

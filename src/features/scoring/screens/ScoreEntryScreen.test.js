@@ -6,10 +6,11 @@ import { setClockOffset } from '../../../api/connectionSlice';
 import * as scoreSheet from '../scoreSheet';
 import ScoreEntryScreen from './ScoreEntryScreen';
 
-const renderScoreEntry = (
-  tournamentValues,
+const renderScoreEntry = ({
   saveResponse = { state: 'current', standingsVersion: 2 },
-) =>
+  athletes = [buildSheetAthlete(7)],
+  ...tournamentValues
+} = {}) =>
   renderScreen(ScoreEntryScreen, {
     params: { tournamentId: 'tournament-1' },
     responses: {
@@ -17,7 +18,7 @@ const renderScoreEntry = (
         tournament: { ...SCORED_TOURNAMENT, ...tournamentValues },
         standingsVersion: 1,
         isOrganizer: true,
-        athletes: [buildSheetAthlete(7)],
+        athletes,
       },
       'POST /scores': saveResponse,
     },
@@ -72,11 +73,23 @@ test.each([
   ['Not sent yet', replyWithError(503, 'server_error')],
   ['Not accepted', replyWithError(409, 'athlete_not_entered')],
 ])('shows a score that the sheet does not contain as "%s"', async (label, saveResponse) => {
-  await renderScoreEntry({}, saveResponse);
+  await renderScoreEntry({ saveResponse });
 
   await saveScore('9');
 
   expect(screen.getByLabelText(`Series 1 · 9.0 · ${label}`)).toBeOnTheScreen();
+});
+
+test('returns to the interrupted lane after a correction of the last score', async () => {
+  const athletes = [buildSheetAthlete(7), buildSheetAthlete(8)];
+  const { getRequestBodies } = await renderScoreEntry({ athletes });
+  await saveScore('9');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Correct' }));
+  await saveScore('8');
+  await saveScore('7');
+
+  expect(getRequestBodies('POST /scores').at(-1)).toMatchObject({ userId: 'athlete-8', series: 1 });
 });
 
 test('a key press does not render the athlete card again', async () => {

@@ -4,9 +4,9 @@ import { useGetScoreSheetQuery, useListScoreHistoryInfiniteQuery } from '../../.
 import { Banner, ChipBar, EmptyState, Gutter, QueryList, Screen } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import useLiveRefetch from '../../live/useLiveRefetch';
-import { acceptsScores } from '../../results/standings';
 import useScoreFormatter from '../../results/useScoreFormatter';
 import SyncBanner from '../../sync/components/SyncBanner';
+import { isActive } from '../../tournaments/status';
 import ScoreHistoryRow from '../components/ScoreHistoryRow';
 
 const ScoreHistoryScreen = ({ navigation, route }) => {
@@ -23,7 +23,7 @@ const ScoreHistoryScreen = ({ navigation, route }) => {
   const { tournament, athletes, isOrganizer } = sheetQuery.currentData ?? {};
   const formatScore = useScoreFormatter(tournament?.discipline);
   const athlete = athletes?.find(other => other.userId === userId);
-  const canRestore = isOrganizer && acceptsScores(tournament);
+  const canRestore = isOrganizer && isActive(tournament);
 
   const filters = [
     { value: 'all', label: t('all') },
@@ -39,7 +39,9 @@ const ScoreHistoryScreen = ({ navigation, route }) => {
           <Banner
             message={t('locked.finished')}
             actionLabel={t('history.showTournament')}
-            onAction={() => navigation.navigate('TournamentDetail', { tournamentId, tab: 'info' })}
+            onAction={() =>
+              navigation.navigate('TournamentDetail', { tournamentId, tab: 'info' }, { pop: true })
+            }
           />
         )}
       </Gutter>
