@@ -169,7 +169,7 @@ class LaneBlockCreateSchema(BookingCancellationConsentSchema):
     ends_at = TimeOfDay(required=True)
 
     @post_load
-    def default_last_date(self, values: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    def set_default_last_date(self, values: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
         """Without `lastDate`, a one-off block lasts one day and a weekly block does not end."""
         if values["is_weekly"] or values["last_date"]:
             return values

@@ -3,6 +3,7 @@ from tenring.results.imports import routes as imports
 from tenring.results.public import routes as public
 from tenring.results.scores import routes as scores
 from tenring.results.standings import routes as standings
+from tenring.results.withdrawals import routes as withdrawals
 
 blueprints = [
     scores.blueprint,
@@ -10,4 +11,5 @@ blueprints = [
     brackets.blueprint,
     imports.blueprint,
     public.blueprint,
+    withdrawals.blueprint,
 ]

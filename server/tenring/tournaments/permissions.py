@@ -61,7 +61,7 @@ def require_organizer(user_id: UUID, tournament_id: UUID) -> TournamentAccess:
     return access
 
 
-def require_entry_holder(user_id: UUID, registration: Registration) -> None:
+def require_entry_holder(user_id: UUID, registration: Registration) -> Membership:
     """Allow the athlete, their guardians and the club's organizers."""
     membership = require_membership(user_id, registration.tournament.club_id, allow_guest=True)
     if user_id != registration.user_id and not can_act_for(membership, registration.user_id):
@@ -69,6 +69,7 @@ def require_entry_holder(user_id: UUID, registration: Registration) -> None:
             "cannot_act_for_athlete",
             f"user_id={user_id} cannot act for athlete_id={registration.user_id}",
         )
+    return membership
 
 
 def is_club_organizer(membership: Membership) -> bool:

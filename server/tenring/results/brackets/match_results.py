@@ -2,11 +2,12 @@ from collections.abc import Sequence
 
 from sqlalchemy import select, update
 
+from tenring.core.clock import clamp_to_now
 from tenring.core.errors import ConflictError, InvalidInputError
 from tenring.extensions import db
 from tenring.results.brackets.models import Match, MatchResult
 from tenring.results.brackets.tree import BracketTree
-from tenring.results.scores.conflicts import clamp_to_now, notify_of_late_entry, resolve_state
+from tenring.results.scores.conflicts import notify_of_late_entry, resolve_state
 from tenring.results.scores.models import ScoreState
 from tenring.results.scores.service import mark_as_scored
 from tenring.tournaments.models import Tournament

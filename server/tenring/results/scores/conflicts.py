@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import exists, select
 
-from tenring.clubs.models import Membership, MembershipStatus, Role
+from tenring.clubs.service import list_organizer_ids
 from tenring.extensions import db
 from tenring.notifications.models import NotificationCategory
 from tenring.notifications.service import send_notification
@@ -15,11 +15,6 @@ from tenring.tournaments.models import ACTIVE_STATUSES, Tournament, TournamentSt
 
 # A phone that reconnects sends its whole queue, which must give one notification.
 LATE_NOTIFICATION_INTERVAL = timedelta(minutes=10)
-
-
-def clamp_to_now(entered_at: datetime) -> datetime:
-    """Keep a phone with a fast clock from winning against every later correction."""
-    return min(entered_at, datetime.now(UTC))
 
 
 def resolve_state(
@@ -43,16 +38,10 @@ def notify_of_late_entry(
         model.state == ScoreState.LATE,
         model.created_at > datetime.now(UTC) - LATE_NOTIFICATION_INTERVAL,
     )
-    organizer_ids = db.session.scalars(
-        select(Membership.user_id).where(
-            Membership.club_id == tournament.club_id,
-            Membership.status == MembershipStatus.ACTIVE,
-            Membership.roles.contains([Role.ORGANIZER]),
-            ~was_recently_notified,
-        )
-    )
+    if db.session.scalar(select(was_recently_notified)):
+        return
     send_notification(
-        organizer_ids.all(),
+        list_organizer_ids(tournament.club_id),
         "results.late_score",
         category=NotificationCategory.TOURNAMENTS,
         link=link,

@@ -6,12 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from tenring.core.clock import clamp_to_now
 from tenring.core.errors import ConflictError, InvalidInputError
 from tenring.core.queries import assign_values
 from tenring.disciplines.catalog import DISCIPLINES
 from tenring.disciplines.scoring import validate_series
 from tenring.extensions import db
-from tenring.results.scores.conflicts import clamp_to_now, notify_of_late_entry, resolve_state
+from tenring.results.scores.conflicts import notify_of_late_entry, resolve_state
 from tenring.results.scores.models import Penalty, ScoreEntry, ScoreSource, ScoreState
 from tenring.tournaments.locking import require_status
 from tenring.tournaments.models import (

@@ -86,17 +86,3 @@ def accept_registration_offer(registration_id: UUID) -> RegistrationView:
     registrations.accept_offer(registration)
     commit_and_publish()
     return build_registration_view(registration)
-
-
-@blueprint.route(
-    "/registrations/<uuid:registration_id>/withdraw", methods=["POST"], tags=PAYMENT_TAGS
-)
-@login_required
-@blueprint.response(200, RegistrationSchema)
-def withdraw_registration(registration_id: UUID) -> RegistrationView:
-    """Withdraw an entry, refund it before the deadline, and promote the waitlist."""
-    registration = get_entity(Registration, registration_id)
-    require_entry_holder(current_user.id, registration)
-    registrations.withdraw_registration(registration, current_user.id)
-    commit_and_publish()
-    return build_registration_view(registration)
