@@ -22,7 +22,8 @@ const createScrollTracker = axis => {
  * Lanes side by side under pinned names, beside a pinned time axis. Only the lanes near the screen
  * are mounted. `renderLane(lane)` returns `GridCell`s, and `header` scrolls away above the names.
  */
-const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => {
+const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0, initialRowTop = 0 }) => {
+  const scrollViewRef = useRef(null);
   const listRef = useRef(null);
   const [horizontalScroll] = useState(() => createScrollTracker('x'));
   const [verticalScroll] = useState(() => createScrollTracker('y'));
@@ -47,9 +48,16 @@ const LaneGrid = ({ lanes, rows, renderLane, header, initialLaneIndex = 0 }) => 
     }
   }, [lanesWidth, initialLaneIndex]);
 
+  useEffect(() => {
+    if (lanesWidth > 0 && initialRowTop > 0) {
+      scrollViewRef.current.scrollTo({ y: headerHeight + initialRowTop, animated: false });
+    }
+  }, [lanesWidth, headerHeight, initialRowTop]);
+
   return (
     <ViewportContext value={viewport}>
       <Animated.ScrollView
+        ref={scrollViewRef}
         stickyHeaderIndices={LANE_HEADER_INDICES}
         scrollEventThrottle={16}
         onScroll={verticalScroll.onScroll}

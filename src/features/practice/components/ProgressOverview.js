@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipBar, Divider, StatStrip } from '../../../components';
+import { ChipBar, Divider, SectionHeader, StatStrip } from '../../../components';
 import { formatNumber } from '../../../utils/numbers';
 import { useDiscipline, useDisciplineOptions } from '../../disciplines/hooks';
 import { formatScore } from '../../disciplines/scores';
@@ -39,7 +39,16 @@ const ProgressOverview = ({ points }) => {
 
   return (
     <>
-      <ChipBar options={disciplineOptions} value={discipline.key} onChange={setChosenKey} isInset />
+      {disciplineOptions.length > 1 ? (
+        <ChipBar
+          options={disciplineOptions}
+          value={discipline.key}
+          onChange={setChosenKey}
+          isInset
+        />
+      ) : (
+        <SectionHeader title={disciplineOptions[0].label} />
+      )}
       <TrendCard points={disciplinePoints} discipline={discipline}>
         <StatStrip stats={stats} />
         <Divider />

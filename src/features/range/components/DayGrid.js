@@ -11,6 +11,15 @@ import BlockActionSheet from './BlockActionSheet';
 import DayBookingSheet from './DayBookingSheet';
 import DayLane from './DayLane';
 
+// The rows that fit under the day's figures on a small phone.
+const FIRST_SCREEN_ROW_COUNT = 4;
+
+/** Later in the day, the grid opens at the slot before the current one. */
+const getInitialRowTop = rows => {
+  const currentIndex = rows.findIndex(row => row.endMs > Date.now());
+  return currentIndex >= FIRST_SCREEN_ROW_COUNT ? rows[currentIndex - 1].top : 0;
+};
+
 /** @param {{day: import('../../../api/generated/types').RangeDay}} props */
 const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
   const { t } = useTranslation('range');
@@ -18,6 +27,7 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
   const { timezone } = useCurrentClub();
   const [selection, setSelection] = useState(null);
   const rows = useMemo(() => buildRows(day.slots, timezone), [day.slots, timezone]);
+  const [initialRowTop] = useState(() => getInitialRowTop(rows));
   const filter = filterByDistance(day.lanes, distance);
 
   const openEntry = useCallback(
@@ -44,24 +54,20 @@ const DayGrid = ({ day, date, distance, onDistanceChange, onOpenSlot }) => {
           ]}
         />
       </DarkCard>
-      {filter.options.length > 1 && (
-        <ChipBar
-          isInset
-          options={filter.options}
-          value={filter.distance}
-          onChange={onDistanceChange}
-        />
-      )}
     </Gutter>
   );
 
   return (
     <>
+      {filter.options.length > 1 && (
+        <ChipBar options={filter.options} value={filter.distance} onChange={onDistanceChange} />
+      )}
       <LaneGrid
         key={filter.distance}
         lanes={filter.lanes}
         rows={rows}
         header={header}
+        initialRowTop={initialRowTop}
         renderLane={lane => (
           <DayLane lane={lane} rows={rows} onOpenEntry={openEntry} onOpenSlot={onOpenSlot} />
         )}

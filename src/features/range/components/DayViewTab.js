@@ -48,6 +48,7 @@ const DayViewTab = ({ date, onDateChange }) => {
   const renderDay = day =>
     day.slots.length > 0 ? (
       <DayGrid
+        key={date}
         day={day}
         date={date}
         distance={distance}
