@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext, StackActions, useLinkTo } from '@react-navigation/native';
+import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,11 +9,9 @@ import { useCurrentClub } from '../clubs/hooks';
 
 /** Returns false if a form with unsaved changes stays open to ask first. */
 const closeOpenScreens = navigationContainer => {
-  const isAtFirstScreen = () => navigationContainer.getRootState().index === 0;
-  if (!isAtFirstScreen()) {
-    navigationContainer.dispatch(StackActions.popToTop());
-  }
-  return isAtFirstScreen();
+  const [firstRouteName] = navigationContainer.getRootState().routeNames;
+  navigationContainer.resetRoot({ routes: [{ name: firstRouteName }] });
+  return navigationContainer.getRootState().routes.every(({ name }) => name === firstRouteName);
 };
 
 /** Returns `openNotification({link, id?, clubId?})`, which marks it read and opens it in its club. */

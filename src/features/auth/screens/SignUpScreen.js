@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSignUpMutation } from '../../../api';
-import { EmailField, FormScreen, useApiForm } from '../../../components';
+import { EmailField, FormScreen, TextButton, useApiForm } from '../../../components';
 import { buildEmailSchema, buildNameSchema, yup } from '../../../utils/validation';
+import useOpenPrivacyPolicy from '../../privacy/useOpenPrivacyPolicy';
 import LanguageButton from '../../settings/components/LanguageButton';
 import BirthDateField from '../components/BirthDateField';
 import FullNameField from '../components/FullNameField';
@@ -20,6 +21,7 @@ const schema = yup.object({
 const SignUpScreen = () => {
   const { t, i18n } = useTranslation('auth');
   const dispatch = useDispatch();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const [signUp] = useSignUpMutation();
   const form = useApiForm({
     schema,
@@ -49,6 +51,7 @@ const SignUpScreen = () => {
       />
       <NewPasswordField control={form.control} />
       <BirthDateField control={form.control} hint={t('signUp.dateOfBirthHint')} />
+      {openPrivacyPolicy && <TextButton label={t('privacy:policy')} onPress={openPrivacyPolicy} />}
     </FormScreen>
   );
 };

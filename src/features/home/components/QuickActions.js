@@ -1,10 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components';
 import { useHasRole, useIsGuest, useIsParticipant } from '../../clubs/hooks';
+import RouteRow from './RouteRow';
 import RouteTiles from './RouteTiles';
 
 const ACTION_COUNT = 3;
 
 /** The three most useful shortcuts for the user's roles. */
 const QuickActions = () => {
+  const { t } = useTranslation('home');
   const isGuest = useIsGuest();
   const isOrganizer = useHasRole('organizer');
   const isCoach = useHasRole('coach');
@@ -12,7 +16,14 @@ const QuickActions = () => {
   const isAthlete = useHasRole('athlete');
   const canBook = useIsParticipant();
 
-  const memberRoutes = [
+  if (isGuest) {
+    return (
+      <ListGroup>
+        <RouteRow route="RangePass" subtitle={t('rangePassHint')} />
+      </ListGroup>
+    );
+  }
+  const routes = [
     isOrganizer && 'CheckInDesk',
     isCoach && 'Training',
     isSeller && 'SellerDashboard',
@@ -20,11 +31,7 @@ const QuickActions = () => {
     isAthlete && 'StartPractice',
     canBook && 'RangePass',
   ];
-  return (
-    <RouteTiles
-      routes={isGuest ? ['RangePass'] : memberRoutes.filter(Boolean).slice(0, ACTION_COUNT)}
-    />
-  );
+  return <RouteTiles routes={routes.filter(Boolean).slice(0, ACTION_COUNT)} />;
 };
 
 export default QuickActions;

@@ -4,6 +4,7 @@ import { Button, QueryView, Screen, Skeleton } from '../../../components';
 import { getPersonName } from '../../../utils/people';
 import { useCurrentUser } from '../../auth/hooks';
 import { useHasRole, useManagedAthletes } from '../../clubs/hooks';
+import useHostClub from '../../clubs/useHostClub';
 import RecordPaymentButton from '../../payments/components/RecordPaymentButton';
 import RecordRepaymentButton from '../../payments/components/RecordRepaymentButton';
 import CancelOrderButton from '../components/CancelOrderButton';
@@ -20,6 +21,7 @@ const OrderDetailScreen = ({ navigation, route }) => {
   };
   const orderQuery = useGetOrderQuery({ orderId: route.params.orderId });
   const order = orderQuery.currentData;
+  useHostClub(order?.clubId);
   const permissions = order && getOrderPermissions(order, viewer);
   const [nextStatus, finalStatus] = permissions?.nextStatuses ?? [];
 

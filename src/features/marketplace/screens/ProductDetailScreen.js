@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetProductQuery } from '../../../api';
 import { QueryView, Screen, Skeleton } from '../../../components';
+import useHostClub from '../../clubs/useHostClub';
 import CartButton from '../components/CartButton';
 import ProductActions from '../components/ProductActions';
 import ProductDetails from '../components/ProductDetails';
@@ -12,6 +13,7 @@ const ProductDetailScreen = ({ route }) => {
   const canOrder = useCanOrder();
   const productQuery = useGetProductQuery({ productId: route.params.productId });
   const product = productQuery.currentData;
+  useHostClub(product?.clubId);
 
   return (
     <Screen

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { spacing, useStyles } from '../../../theme';
 import { getPersonName } from '../../../utils/people';
+import useHostClub from '../../clubs/useHostClub';
 import Composer from '../components/Composer';
 import MessageList from '../components/MessageList';
 import RestrictionBanner from '../components/RestrictionBanner';
@@ -32,6 +33,7 @@ const ThreadScreen = ({ navigation, route }) => {
   const { threadId, tournamentId, practiceSessionId } = route.params;
   const threadQuery = useGetThreadQuery({ threadId });
   const historyQuery = useMessageHistory(threadId);
+  useHostClub(threadQuery.currentData?.clubId);
 
   const renderGuardians = ({ guardians }) => {
     const names = guardians.map(getPersonName).join(', ');

@@ -3,6 +3,7 @@ import { useGetPaymentQuery } from '../../../api';
 import { QueryView, Screen, Skeleton } from '../../../components';
 import { useCurrentUser } from '../../auth/hooks';
 import { useCurrentClub, useHasRole } from '../../clubs/hooks';
+import useHostClub from '../../clubs/useHostClub';
 import PaymentDetails from '../components/PaymentDetails';
 import RecordPaymentButton from '../components/RecordPaymentButton';
 import RecordRepaymentButton from '../components/RecordRepaymentButton';
@@ -15,6 +16,7 @@ const PaymentDetailScreen = ({ route }) => {
   const viewer = { userId: useCurrentUser().id, isOrganizer: useHasRole('organizer') };
   const paymentQuery = useGetPaymentQuery({ paymentId: route.params.paymentId });
   const payment = paymentQuery.currentData;
+  useHostClub(payment?.clubId);
   const { canRecord, canRefund, canRepay } = payment ? getPaymentPermissions(payment, viewer) : {};
 
   const footer = (canRecord || canRefund || canRepay) && (

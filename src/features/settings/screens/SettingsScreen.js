@@ -9,6 +9,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import ExportDataRow from '../../privacy/components/ExportDataRow';
+import useOpenPrivacyPolicy from '../../privacy/useOpenPrivacyPolicy';
 import { selectFailedItems, selectPendingItems } from '../../sync/syncQueueSlice';
 import AccountRows from '../components/AccountRows';
 import LanguageRow from '../components/LanguageRow';
@@ -20,7 +21,7 @@ const selectUnsentCount = state =>
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');
-
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const unsentCount = useSelector(selectUnsentCount);
 
   return (
@@ -50,6 +51,9 @@ const SettingsScreen = ({ navigation }) => {
             title={t('moderation:blocked.title')}
             onPress={() => navigation.navigate('BlockedPeople')}
           />
+          {openPrivacyPolicy && (
+            <ListRow icon="shield-lock" title={t('privacy:policy')} onPress={openPrivacyPolicy} />
+          )}
           <ExportDataRow />
           <ListRow
             icon="delete"
