@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useGetReportSummaryQuery } from '../../../api';
 import { DarkCard, StatStrip } from '../../../components';
 import { formatDate, getToday } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/money';
+import { formatMoney, toCents } from '../../../utils/money';
 import { formatNumber, formatPercent } from '../../../utils/numbers';
 import { useCurrentClub } from '../../clubs/hooks';
 
 const formatIfPresent = (value, formatValue) =>
   typeof value === 'number' ? formatValue(value) : '–';
+
+// Without decimals, the three figures fit on one line of a narrow phone.
+const formatRoundedMoney = (cents, club) => {
+  const centsPerUnit = toCents(1, club);
+  return formatMoney(Math.round(cents / centsPerUnit) * centsPerUnit, club, { isShort: true });
+};
 
 const ClubFigures = () => {
   const { t } = useTranslation('home');
@@ -25,9 +31,7 @@ const ClubFigures = () => {
     { label: t('routes.MemberList'), value: formatIfPresent(summary?.memberCount, formatNumber) },
     {
       label: formatDate(getToday(club.timezone), 'month'),
-      value: formatIfPresent(summary?.monthRevenueCents, cents =>
-        formatMoney(cents, club, { isShort: true }),
-      ),
+      value: formatIfPresent(summary?.monthRevenueCents, cents => formatRoundedMoney(cents, club)),
       color: 'accentText',
     },
   ];
