@@ -35,7 +35,10 @@ const messagingSlice = createSlice({
       const isInHistory = ({ threadId, content, sequence = Infinity }) =>
         threadId === meta.arg.originalArgs.threadId &&
         messages.some(message => message.id === content.id || message.sequence > sequence);
-      state.outbox = state.outbox.filter(entry => !isInHistory(entry));
+      // A new array would be persisted even when it is equal.
+      if (state.outbox.some(isInHistory)) {
+        state.outbox = state.outbox.filter(entry => !isInHistory(entry));
+      }
     });
   },
   selectors: {
