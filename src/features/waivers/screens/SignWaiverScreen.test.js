@@ -81,7 +81,7 @@ test.each([
 
   eventNames.forEach(name => fireEvent(screen.getByTestId('signature-pad'), name, DRAWING));
 
-  expect(screen.getByTestId('signature-form')).toHaveProp('scrollEnabled', expectedValue);
+  expect(await screen.findByTestId('signature-form')).toHaveProp('scrollEnabled', expectedValue);
 });
 
 test('returns to reading when a new version appeared before signing', async () => {
