@@ -12,6 +12,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1, timeout: 600_000 },
   ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -1,6 +1,7 @@
 """Identifies an uploaded file by its content and normalizes photos."""
 
 import io
+import math
 
 from PIL import Image, ImageOps
 
@@ -11,7 +12,7 @@ PDF_TYPE = "application/pdf"
 IMAGE_TYPES = ("image/jpeg", "image/png")
 MAX_UPLOAD_MEGABYTES = 20
 MAX_IMAGE_MEGAPIXELS = 25
-STORED_IMAGE_SIZE = (2000, 2000)
+MAX_STORED_PIXELS_PER_SIDE = 2000
 
 
 def normalize_content(content: bytes) -> tuple[bytes, str]:
@@ -40,7 +41,8 @@ def normalize_content(content: bytes) -> tuple[bytes, str]:
 def _open_image(content: bytes) -> Image.Image:
     image = Image.open(io.BytesIO(content), formats=("JPEG", "PNG"))
     # A JPEG decodes at a reduced scale, so the limit applies to the decoded size.
-    image.draft("RGB", STORED_IMAGE_SIZE)
+    scale = MAX_STORED_PIXELS_PER_SIDE / max(image.size)
+    image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
     if image.width * image.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
         raise Image.DecompressionBombError(
             f"size={image.size} exceeds {MAX_IMAGE_MEGAPIXELS} megapixels"
@@ -49,10 +51,12 @@ def _open_image(content: bytes) -> Image.Image:
 
 
 def _encode_image(image: Image.Image, image_format: str) -> bytes:
-    image.thumbnail(STORED_IMAGE_SIZE)
+    image.thumbnail((MAX_STORED_PIXELS_PER_SIDE, MAX_STORED_PIXELS_PER_SIDE))
+    ImageOps.exif_transpose(image, in_place=True)
     mode = "RGBA" if image.has_transparency_data else "RGB"
-    upright_image = ImageOps.exif_transpose(image).convert(mode)
-    upright_image.info.clear()
+    # `convert` copies the pixels even when the mode does not change.
+    stored_image = image if image.mode == mode else image.convert(mode)
+    stored_image.info.clear()
     output = io.BytesIO()
-    upright_image.save(output, image_format, quality=85)
+    stored_image.save(output, image_format, quality=85)
     return output.getvalue()
