@@ -58,35 +58,43 @@ def _build_statement() -> Select[*tuple[Any, ...]]:
         "tournament_ids", type_=Registration.tournament_id.type, expanding=True
     )
     totals = select_score_totals(tournament_ids)
-    inner_tens = func.coalesce(totals.c.inner_tens, Registration.imported_inner_ten_count)
-    return (
-        select(
-            Registration.tournament_id,
-            totals.c.series_numbers,
-            totals.c.series_tenths,
-            totals.c.total_tenths,
-            inner_tens.label("inner_tens"),
-            Registration.shoot_off_tenths,
-            Registration.result_status,
-            totals.c.penalty_tenths,
-            Registration.user_id,
-            User.name,
-            Registration.home_club,
-            Registration.division,
-            Registration.start_number,
-            Registration.is_out_of_competition,
-        )
+    entries = (
+        select(Registration, User.name)
         .join(User, User.id == Registration.user_id)
-        .outerjoin(
-            totals,
-            (totals.c.tournament_id == Registration.tournament_id)
-            & (totals.c.user_id == Registration.user_id),
-        )
         .where(
             Registration.tournament_id.in_(tournament_ids),
             Registration.status == RegistrationStatus.CONFIRMED,
         )
-        .order_by(Registration.start_number)
+        .subquery()
+    )
+    inner_tens = func.coalesce(totals.c.inner_tens, entries.c.imported_inner_ten_count)
+    return (
+        select(
+            entries.c.tournament_id,
+            totals.c.series_numbers,
+            totals.c.series_tenths,
+            totals.c.total_tenths,
+            inner_tens.label("inner_tens"),
+            entries.c.shoot_off_tenths,
+            entries.c.result_status,
+            totals.c.penalty_tenths,
+            entries.c.user_id,
+            entries.c.name,
+            entries.c.home_club,
+            entries.c.division,
+            entries.c.start_number,
+            entries.c.is_out_of_competition,
+        )
+        # The planner expects one row for a tournament that is newer than its statistics, and then
+        # picks a quadratic nested loop. A full join is always a hash or merge join.
+        .join_from(
+            entries,
+            totals,
+            (totals.c.tournament_id == entries.c.tournament_id)
+            & (totals.c.user_id == entries.c.user_id),
+            full=True,
+        )
+        .order_by(entries.c.start_number)
     )
 
 
