@@ -1,3 +1,4 @@
+import gc
 import os
 
 wsgi_app = "wsgi:app"
@@ -8,3 +9,11 @@ worker_connections = 2000
 keepalive = 75
 # Open WebSockets never finish by themselves; the app reconnects after a restart.
 graceful_timeout = 5
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt the imported application from garbage collection, which would pause requests."""
+    gc.collect()
+    gc.freeze()
+    # With the default of 700, a response of 2,000 rows starts dozens of collections.
+    gc.set_threshold(20_000)

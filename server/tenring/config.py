@@ -55,8 +55,9 @@ def _load_database_config(database_url: str) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "hide_parameters": True,
-            # JIT compilation takes longer than any query that this server runs.
-            "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+            # JIT compilation takes longer than any query that this server runs. The default
+            # random_page_cost assumes a spinning disk and prefers scanning whole tables.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1"},
         },
     }
 

@@ -7,7 +7,7 @@ from typing import NoReturn
 from uuid import UUID
 
 from marshmallow import fields
-from sqlalchemy import DateTime, Uuid, delete, func, insert, literal, select, update
+from sqlalchemy import DateTime, Uuid, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from tenring.bookings.cancellation import (
@@ -18,6 +18,7 @@ from tenring.bookings.cancellation import (
 from tenring.bookings.models import Booking, CancellationReason, LaneReservation, ReservationKind
 from tenring.bookings.queries import build_overlap_filter
 from tenring.core.errors import ConflictError
+from tenring.core.queries import insert_entities
 from tenring.core.schemas import BaseSchema, Instant
 from tenring.extensions import db
 from tenring.lanes.service import lock_lanes
@@ -78,7 +79,7 @@ def reserve_lanes(
     cancel_bookings_for_club(bookings, CancellationReason.LANE_RESERVED, actor_id)
 
     owner_values = {"kind": kind, "owner_id": owner_id, "title": title}
-    db.session.execute(insert(LaneReservation), [vars(period) | owner_values for period in periods])
+    insert_entities(LaneReservation, [vars(period) | owner_values for period in periods])
 
 
 def release_reservations(

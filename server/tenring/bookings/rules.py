@@ -49,10 +49,12 @@ def require_bookable_period(club: Club, policy: BookingPolicy, period: Period) -
 
 def require_free_lane(lane_id: UUID, period: Period) -> None:
     """The caller holds the lock of the lane."""
-    release_expired_holds([lane_id])
     is_reserved = exists().where(
         LaneReservation.lane_id == lane_id, build_overlap_filter(period.start, period.end)
     )
+    if not db.session.scalar(select(is_reserved)):
+        return
+    release_expired_holds([lane_id])
     if db.session.scalar(select(is_reserved)):
         raise ConflictError(
             "booking_conflict",

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from tenring.clubs.guardians import list_dependent_ids
 from tenring.clubs.models import (
@@ -16,11 +16,14 @@ from tenring.clubs.models import (
 from tenring.core.errors import ForbiddenError, NotFoundError
 from tenring.extensions import db
 
+# Nearly every request executes it, so it is built once.
+_MEMBERSHIP_STATEMENT = select(Membership).where(
+    Membership.club_id == bindparam("club_id"), Membership.user_id == bindparam("user_id")
+)
+
 
 def find_membership(user_id: UUID, club_id: UUID) -> Membership | None:
-    return db.session.scalar(
-        select(Membership).where(Membership.club_id == club_id, Membership.user_id == user_id)
-    )
+    return db.session.scalar(_MEMBERSHIP_STATEMENT, {"club_id": club_id, "user_id": user_id})
 
 
 def require_membership(

@@ -1,7 +1,8 @@
-from typing import TypeVar
-from uuid import UUID
+from functools import cache
+from typing import Any, TypeVar
+from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Select, bindparam, func, insert, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tenring.core.errors import ConflictError, NotFoundError
@@ -17,13 +18,18 @@ def get_entity(model: type[EntityT], entity_id: UUID) -> EntityT:
 
 def lock_entity(model: type[EntityT], entity_id: UUID) -> EntityT:
     """Lock the row `FOR NO KEY UPDATE` until the transaction ends, and re-read its columns."""
-    statement = (
+    entity = db.session.scalar(_build_lock_statement(model), {"entity_id": entity_id})
+    return _require_found(entity, model, entity_id)
+
+
+@cache
+def _build_lock_statement(model: type[Entity]) -> Select[Any]:
+    return (
         select(model)
-        .where(model.id == entity_id)
+        .where(model.id == bindparam("entity_id"))
         .with_for_update(key_share=True, of=model)
         .execution_options(populate_existing=True)
     )
-    return _require_found(db.session.scalar(statement), model, entity_id)
 
 
 def find_replayed_entity(
@@ -53,3 +59,19 @@ def assign_values(entity: Entity, values: dict[str, object]) -> None:
     """Copy validated request values to the columns of the same name."""
     for name, value in values.items():
         setattr(entity, name, value)
+
+
+def insert_entities(model: type[Entity], rows: list[dict[str, Any]]) -> None:
+    """Insert `rows`, which have the same keys and no `id`, with one array parameter per column.
+
+    For hundreds of rows this is faster than `executemany`. A column default is evaluated once.
+    """
+    if not rows:
+        return
+    values_by_name = {name: [row[name] for row in rows] for name in rows[0]}
+    values_by_name["id"] = [uuid4() for _ in rows]
+    columns = [
+        func.unnest(literal(values, ARRAY(model.__table__.c[name].type, dimensions=1)))
+        for name, values in values_by_name.items()
+    ]
+    db.session.execute(insert(model).from_select(list(values_by_name), select(*columns)))

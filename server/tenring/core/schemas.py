@@ -5,6 +5,8 @@ from datetime import UTC, date, datetime
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
+from marshmallow.utils import get_value
+from sqlalchemy import Row
 
 MAX_NAME_LENGTH = 100
 MAX_AMOUNT_CENTS = 100_000_000
@@ -27,6 +29,12 @@ class BaseSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = to_camel_case(field_obj.data_key or field_name)
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # marshmallow first tries `obj[attr]`, which costs an exception per field of a row.
+        if type(obj) is Row and "." not in attr:
+            return getattr(obj, attr, default)
+        return get_value(obj, attr, default)
 
 
 class Text(fields.String):

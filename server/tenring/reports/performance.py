@@ -3,9 +3,8 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Float, Subquery, cast, func, select
+from sqlalchemy import CTE, Float, Subquery, cast, func, select
 
-from tenring.disciplines.catalog import DisciplineKey
 from tenring.extensions import db
 from tenring.reports.scope import ReportScope, calculate_rate
 from tenring.results.scores.queries import select_score_totals
@@ -27,48 +26,54 @@ def build_performance_report(scope: ReportScope, source: PerformanceSource) -> d
     """
     is_practice = source is PerformanceSource.PRACTICE
     results = _select_practice_results(scope) if is_practice else _select_tournament_results(scope)
-    discipline = scope.discipline or _find_most_common_discipline(results)
-    weighted_sum = func.sum(results.c.average * results.c.weight)
-    average = cast(weighted_sum / func.sum(results.c.weight), Float)
-    day_index = results.c.date - scope.start_date
-    trend = func.regr_slope(results.c.average, day_index) * (
-        func.max(day_index) - func.min(day_index)
-    )
-
-    figures = (
-        select(
-            results.c.user_id,
-            func.count().label("result_count"),
-            func.sum(results.c.weight).label("weight"),
-            average.label("average"),
-            func.max(results.c.average).label("best"),
-            trend.label("trend"),
-        )
-        .where(results.c.discipline == discipline)
-        .group_by(results.c.user_id)
-        .subquery()
-    )
-    rows = db.session.execute(
+    figures = _select_figures(scope, results)
+    all_rows = db.session.execute(
         select(figures, User.name)
-        .join(User, User.id == figures.c.user_id)
+        .outerjoin(User, User.id == figures.c.user_id)
         .order_by(figures.c.average.desc(), User.name)
     ).all()
-    bucket = scope.build_bucket_column(results.c.date)
-    averages = select(bucket, average).where(results.c.discipline == discipline).group_by(bucket)
+    rows = [row for row in all_rows if row.user_id]
 
     return {
-        "discipline": discipline,
+        "discipline": rows[0].discipline if rows else scope.discipline,
         "average": calculate_rate(
             sum(row.average * row.weight for row in rows), sum(row.weight for row in rows)
         ),
         "best": max((row.best for row in rows), default=None),
         "result_count": sum(row.result_count for row in rows),
-        "chart": scope.build_chart(dict(db.session.execute(averages).all())),
+        "chart": scope.build_chart({row.bucket: row.average for row in all_rows if row.bucket}),
         "rows": rows,
     }
 
 
-def _select_practice_results(scope: ReportScope) -> Subquery:
+def _select_figures(scope: ReportScope, results: CTE) -> Subquery:
+    """Aggregate `results` in one pass: a row has either a `user_id` or a chart `bucket`."""
+    most_common_discipline = select(func.mode().within_group(results.c.discipline)).correlate(None)
+    discipline = scope.discipline or most_common_discipline.scalar_subquery()
+    bucket = scope.build_bucket_column(results.c.date)
+    weighted_sum = func.sum(results.c.average * results.c.weight)
+    day_index = results.c.date - scope.start_date
+    trend = func.regr_slope(results.c.average, day_index) * (
+        func.max(day_index) - func.min(day_index)
+    )
+    return (
+        select(
+            results.c.discipline,
+            results.c.user_id,
+            bucket,
+            func.count().label("result_count"),
+            func.sum(results.c.weight).label("weight"),
+            cast(weighted_sum / func.sum(results.c.weight), Float).label("average"),
+            func.max(results.c.average).label("best"),
+            trend.label("trend"),
+        )
+        .where(results.c.discipline == discipline)
+        .group_by(results.c.discipline, func.grouping_sets(results.c.user_id, bucket))
+        .subquery()
+    )
+
+
+def _select_practice_results(scope: ReportScope) -> CTE:
     return (
         select(
             PracticeSession.user_id,
@@ -79,11 +84,11 @@ def _select_practice_results(scope: ReportScope) -> Subquery:
         )
         .where(IS_COMPARABLE_SESSION, scope.build_member_filter(PracticeSession.user_id))
         .where(PracticeSession.date.between(scope.start_date, scope.end_date))
-        .subquery()
+        .cte()
     )
 
 
-def _select_tournament_results(scope: ReportScope) -> Subquery:
+def _select_tournament_results(scope: ReportScope) -> CTE:
     tournament_ids = db.session.scalars(
         select(Tournament.id).where(scope.build_tournament_filter())
     ).all()
@@ -106,15 +111,5 @@ def _select_tournament_results(scope: ReportScope) -> Subquery:
         .where(Registration.status == RegistrationStatus.CONFIRMED)
         .where(Registration.result_status.is_distinct_from(ResultStatus.DSQ))
         .where(scope.build_member_filter(Registration.user_id))
-        .subquery()
+        .cte()
     )
-
-
-def _find_most_common_discipline(results: Subquery) -> DisciplineKey | None:
-    discipline: DisciplineKey | None = db.session.scalar(
-        select(results.c.discipline)
-        .group_by(results.c.discipline)
-        .order_by(func.count().desc(), results.c.discipline)
-        .limit(1)
-    )
-    return discipline

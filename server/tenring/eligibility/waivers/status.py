@@ -5,6 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import and_, select
@@ -33,7 +34,7 @@ class AthleteWaiver:
     def signature_id(self) -> UUID | None:
         return self.signature.id if self.signature else None
 
-    @property
+    @cached_property
     def valid_until(self) -> date | None:
         """The last day that the signature covers."""
         if self.signature is None or self.template.valid_months is None:

@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, func, select
 
 from tenring.core.errors import ConflictError, InvalidInputError
+from tenring.core.queries import insert_entities
 from tenring.extensions import db
 from tenring.results.brackets.models import Match, MatchResult
 from tenring.results.brackets.scheduling import release_match_lanes
@@ -90,7 +91,6 @@ def _delete_matches(tournament: Tournament, discard_results: bool) -> None:
 
 
 def _insert_matches(tournament: Tournament, matches: list[Match]) -> None:
-    # A session flush would split the rows into one statement per combination of null columns.
     rows = [
         {
             "tournament_id": tournament.id,
@@ -108,4 +108,4 @@ def _insert_matches(tournament: Tournament, matches: list[Match]) -> None:
         }
         for match in matches
     ]
-    db.session.execute(insert(Match).execution_options(render_nulls=True), rows)
+    insert_entities(Match, rows)

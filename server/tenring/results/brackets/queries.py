@@ -1,6 +1,7 @@
+from functools import cache
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import aliased
 
 from tenring.extensions import db
@@ -14,9 +15,9 @@ from tenring.users.models import User
 
 
 def build_bracket(tournament: Tournament) -> dict[str, Any]:
-    matches = _list_matches(tournament)
+    matches = db.session.execute(_build_match_statement(), {"tournament_id": tournament.id}).all()
     placements = []
-    if any(match["winner_id"] and match["round"] == match["round_count"] for match in matches):
+    if any(match.winner_id and match.round == match.round_count for match in matches):
         placements = list_placements_by_id(get_standings_by_id([tournament]))[tournament.id]
     return {
         "standings_version": tournament.standings_version,
@@ -25,10 +26,12 @@ def build_bracket(tournament: Tournament) -> dict[str, Any]:
     }
 
 
-def _list_matches(tournament: Tournament) -> list[dict[str, Any]]:
+# Building this statement takes longer than executing it.
+@cache
+def _build_match_statement() -> Select[*tuple[Any, ...]]:
     athlete_a, athlete_b = aliased(User), aliased(User)
     lane_a, lane_b = aliased(Lane), aliased(Lane)
-    statement = (
+    return (
         select(
             Match.__table__,
             athlete_a.name.label("name_a"),
@@ -47,7 +50,6 @@ def _list_matches(tournament: Tournament) -> list[dict[str, Any]]:
             MatchResult,
             (MatchResult.match_id == Match.id) & (MatchResult.state == ScoreState.CURRENT),
         )
-        .where(Match.tournament_id == tournament.id)
+        .where(Match.tournament_id == bindparam("tournament_id"))
         .order_by(Match.bracket_index, Match.round, Match.slot)
     )
-    return [row._asdict() for row in db.session.execute(statement)]
