@@ -31,8 +31,8 @@ class BaseSchema(Schema):
         field_obj.data_key = to_camel_case(field_obj.data_key or field_name)
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        # marshmallow first tries `obj[attr]`, which costs an exception per field of a row.
-        if type(obj) is Row and "." not in attr:
+        # `get_value` first tries `obj[attr]`, which costs an exception per field of a row.
+        if "." not in attr and (type(obj) is Row or not hasattr(obj, "__getitem__")):
             return getattr(obj, attr, default)
         return get_value(obj, attr, default)
 

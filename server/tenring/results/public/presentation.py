@@ -15,7 +15,7 @@ from tenring.results.brackets.models import BRONZE_SLOT
 from tenring.results.standings.ranking import TieDecision
 from tenring.results.standings.rows import StandingRow
 from tenring.tournaments.models import Registration, Tournament
-from tenring.users.models import User
+from tenring.users.models import User, build_is_minor_condition
 
 FINAL_ROUND_KEYS = ("final", "semi_finals", "quarter_finals")
 
@@ -38,6 +38,7 @@ class PageFormatter:
     def __init__(self, tournament: Tournament, locale: Locale) -> None:
         self.locale = locale
         self._tournament = tournament
+        self._is_decimal = DISCIPLINES[tournament.discipline].is_decimal
         self._decimal_symbol = get_decimal_symbol(locale)
 
     def translate_label(self, key: str, **parameters: object) -> str:
@@ -47,7 +48,7 @@ class PageFormatter:
         return self._public_names[user_id] or translate_text("core.former_athlete", self.locale)
 
     def format_score(self, tenths: int | None) -> str:
-        if tenths is not None and DISCIPLINES[self._tournament.discipline].is_decimal:
+        if tenths is not None and self._is_decimal:
             return self._format_decimal(tenths)
         return self.format_points(tenths)
 
@@ -91,12 +92,11 @@ class PageFormatter:
         """Someone who competed as a minor stays shortened after their 18th birthday."""
         tournament = self._tournament
         day = min(tournament.start_date, tournament.club.today)
-        users = db.session.scalars(
-            select(User)
+        users = db.session.execute(
+            select(User.id, User.name, build_is_minor_condition(day))
             .join(Registration, Registration.user_id == User.id)
             .where(Registration.tournament_id == tournament.id)
         )
         return {
-            user.id: shorten_name(user.name) if user.is_minor_on(day) else user.name
-            for user in users
+            user_id: shorten_name(name) if is_minor else name for user_id, name, is_minor in users
         }

@@ -89,6 +89,19 @@ class ResultUpdateSchema(BaseSchema):
     )
 
 
+class SheetScoreList(fields.List[Any]):
+    """Dumping every series field by field would take most of a score sheet's request."""
+
+    def __init__(self) -> None:
+        super().__init__(fields.Nested(SeriesScoreSchema), required=True)
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        return [
+            {"series": series, "score": score_tenths / 10, "innerTens": inner_tens}
+            for _user_id, series, score_tenths, inner_tens in value
+        ]
+
+
 class ScoreSheetAthleteSchema(BaseSchema):
     user_id = fields.UUID(required=True)
     name = fields.String(required=True)
@@ -101,7 +114,7 @@ class ScoreSheetAthleteSchema(BaseSchema):
     )
     is_out_of_competition = fields.Boolean(required=True)
     shoot_off_tenths = Tenths(required=True, allow_none=True, data_key="shoot_off_score")
-    scores = fields.List(fields.Nested(SeriesScoreSchema), required=True)
+    scores = SheetScoreList()
     penalties = fields.List(fields.Nested(PenaltySchema), required=True)
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, select
+from sqlalchemy import Row, RowMapping, Select, select
 
 from tenring.extensions import db
 from tenring.lanes.models import Lane
@@ -71,8 +71,10 @@ def list_starters(tournament_id: UUID) -> Sequence[RowMapping]:
     return db.session.execute(statement).mappings().all()
 
 
-def _group_by_user(statement: Select[*tuple[Any, ...]]) -> defaultdict[UUID, list[RowMapping]]:
+def _group_by_user(
+    statement: Select[*tuple[Any, ...]],
+) -> defaultdict[UUID, list[Row[*tuple[Any, ...]]]]:
     rows_by_user_id = defaultdict(list)
-    for row in db.session.execute(statement).mappings():
-        rows_by_user_id[row["user_id"]].append(row)
+    for row in db.session.execute(statement).all():
+        rows_by_user_id[row.user_id].append(row)
     return rows_by_user_id
