@@ -52,7 +52,9 @@ const fetchWithCache = async (request, queryApi) => {
   }
   // A response that arrives after sign-out must not refill the cleared cache.
   if (userId && userId === getUserId()) {
-    responseCache.writeResponse(url, result.data).catch(crashReporter.captureError);
+    // Not the score sheet: `scoringSlice` drops its own copy of a score once a sheet contains it.
+    const isLive = request.url.endsWith('/standings');
+    responseCache.writeResponse(url, result.data, { isLive }).catch(crashReporter.captureError);
   }
   return result;
 };
