@@ -16,6 +16,7 @@ from tenring.core.error_handlers import ErrorSchema, init_error_handlers
 from tenring.core.request_logging import init_request_logging
 from tenring.core.task_queue import init_celery
 from tenring.extensions import db, jwt, limiter, mail, migrate, socketio
+from tenring.live.compression import disable_websocket_compression
 from tenring.live.namespace import LiveNamespace
 
 MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -58,3 +59,4 @@ def _init_socket(app: Flask) -> None:
     # The socket authenticates with a token and never with a cookie, so any origin is safe.
     socketio.init_app(app, path="live", cors_allowed_origins="*", **app.config["SOCKETIO"])
     socketio.on_namespace(LiveNamespace("/"))
+    app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment]

@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
+import orjson
 from sqlalchemy import make_url
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "PUBLIC_URL", "UPLOAD_DIRECTORY")
@@ -55,6 +56,7 @@ def _load_database_config(database_url: str) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "hide_parameters": True,
+            "json_deserializer": orjson.loads,
             # JIT compilation takes longer than any query that this server runs. The default
             # random_page_cost assumes a spinning disk and prefers scanning whole tables.
             "connect_args": {"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1"},

@@ -1,6 +1,7 @@
 """The base schema, and input fields whose limits are part of the OpenAPI file."""
 
 import re
+from collections.abc import Callable
 from datetime import UTC, date, datetime
 from typing import Any
 
@@ -92,6 +93,22 @@ class Instant(fields.AwareDateTime):
 
     def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
         return format_instant(value) if value else None
+
+
+class BulkList(fields.List[Any]):
+    """A list that `schema` loads and documents, and that `dump_item` dumps item by item.
+
+    For thousands of small items, this is many times faster than dumping each field.
+    """
+
+    def __init__(
+        self, schema: type[Schema], dump_item: Callable[[Any], dict[str, Any]], **kwargs: Any
+    ) -> None:
+        super().__init__(fields.Nested(schema), **kwargs)
+        self._dump_item = dump_item
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        return list(map(self._dump_item, value))
 
 
 def format_instant(instant: datetime) -> str:

@@ -1,6 +1,8 @@
 from datetime import UTC, datetime
 from typing import Any
 
+import orjson
+from flask import Response
 from flask_login import login_required
 
 from tenring.auth import rate_limits
@@ -41,9 +43,11 @@ def update_current_user(values: dict[str, Any]) -> User:
 @blueprint.route("/users/me/export", methods=["POST"])
 @login_required
 @blueprint.response(200, AccountExportSchema)
-def export_account() -> dict[str, Any]:
+def export_account() -> Response:
     """Return the data stored about the caller. Its file URLs are valid for at least an hour."""
-    return {"exported_at": datetime.now(UTC), "sections": service.export_account(current_user.id)}
+    export = {"exported_at": datetime.now(UTC), "sections": service.export_account(current_user.id)}
+    # Years of plotted shots are megabytes, which orjson encodes several times faster.
+    return Response(orjson.dumps(AccountExportSchema().dump(export)), mimetype="application/json")
 
 
 @blueprint.route("/users/me/deletion-preview", tags=["clubs"])

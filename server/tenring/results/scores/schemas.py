@@ -1,9 +1,10 @@
 from typing import Any
+from uuid import UUID
 
 from marshmallow import fields, validate
 
 from tenring.core.pagination import PageQuerySchema, PageSchema
-from tenring.core.schemas import BaseSchema, BoundedInteger, Instant, Text
+from tenring.core.schemas import BaseSchema, BoundedInteger, BulkList, Instant, Text
 from tenring.disciplines.catalog import MAX_SERIES_COUNT, SHOTS_PER_SERIES, DisciplineKey
 from tenring.disciplines.schemas import Tenths
 from tenring.results.scores.models import ScoreSource, ScoreState
@@ -89,17 +90,9 @@ class ResultUpdateSchema(BaseSchema):
     )
 
 
-class SheetScoreList(fields.List[Any]):
-    """Dumping every series field by field would take most of a score sheet's request."""
-
-    def __init__(self) -> None:
-        super().__init__(fields.Nested(SeriesScoreSchema), required=True)
-
-    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
-        return [
-            {"series": series, "score": score_tenths / 10, "innerTens": inner_tens}
-            for _user_id, series, score_tenths, inner_tens in value
-        ]
+def _dump_series_score(row: tuple[UUID, int, int, int | None]) -> dict[str, Any]:
+    _user_id, series, score_tenths, inner_tens = row
+    return {"series": series, "score": score_tenths / 10, "innerTens": inner_tens}
 
 
 class ScoreSheetAthleteSchema(BaseSchema):
@@ -114,7 +107,7 @@ class ScoreSheetAthleteSchema(BaseSchema):
     )
     is_out_of_competition = fields.Boolean(required=True)
     shoot_off_tenths = Tenths(required=True, allow_none=True, data_key="shoot_off_score")
-    scores = SheetScoreList()
+    scores = BulkList(SeriesScoreSchema, _dump_series_score, required=True)
     penalties = fields.List(fields.Nested(PenaltySchema), required=True)
 
 

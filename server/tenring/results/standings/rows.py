@@ -1,10 +1,11 @@
 """The standings of a tournament, as plain values that are safe to share between requests."""
 
-import json
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 from uuid import UUID
+
+import orjson
 
 from tenring.results.standings.ranking import Result, TieDecision
 
@@ -28,12 +29,12 @@ class Standings:
     def encoded_json(self) -> bytes:
         """The body that `StandingsSchema` describes; marshmallow is too slow for 2,000 rows."""
         body = {"standingsVersion": self.version, "rows": list(map(_serialize_row, self.rows))}
-        return json.dumps(body, separators=(",", ":"), check_circular=False).encode()
+        return orjson.dumps(body)
 
 
 def _serialize_row(row: StandingRow) -> dict[str, Any]:
     return {
-        "userId": str(row.user_id),
+        "userId": row.user_id,
         "name": row.name,
         "homeClub": row.home_club,
         "division": row.division,

@@ -45,9 +45,12 @@ def get_standings_by_id(tournaments: Collection[Tournament]) -> dict[UUID, Stand
 def _fetch_rows(tournaments: Collection[Tournament]) -> defaultdict[UUID, list[StandingRow]]:
     series_counts = {tournament.id: tournament.series_count for tournament in tournaments}
     rows_by_id = defaultdict(list)
-    for row in db.session.execute(_build_statement(), {"tournament_ids": list(series_counts)}):
-        tournament_id = row[0]
-        rows_by_id[tournament_id].append(_build_row(row, series_counts[tournament_id]))
+    for row in db.session.execute(
+        _build_statement(), {"tournament_ids": list(series_counts)}
+    ).all():
+        # The scores of a withdrawn athlete have no entry.
+        if tournament_id := row[0]:
+            rows_by_id[tournament_id].append(_build_row(row, series_counts[tournament_id]))
     return rows_by_id
 
 

@@ -1,7 +1,9 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from tenring.core.pagination import PageSchema
-from tenring.core.schemas import BaseSchema, BoundedInteger, CalendarDate, Instant, Text
+from tenring.core.schemas import BaseSchema, BoundedInteger, BulkList, CalendarDate, Instant, Text
 from tenring.core.tables import ImportResultSchema
 from tenring.disciplines.catalog import MAX_SERIES_COUNT, SHOTS_PER_SERIES, DisciplineKey
 from tenring.disciplines.schemas import Tenths
@@ -34,13 +36,27 @@ class PracticeSeriesSchema(BaseSchema):
     )
 
 
+def _dump_series(series: dict[str, Any]) -> dict[str, Any]:
+    shots = [
+        {
+            "score": shot["score_tenths"] / 10,
+            "isInnerTen": shot["is_inner_ten"],
+            "x": shot["x"],
+            "y": shot["y"],
+        }
+        for shot in series["shots"]
+    ]
+    return {"score": series["score_tenths"] / 10, "innerTens": series["inner_tens"], "shots": shots}
+
+
 class PracticeContentSchema(BaseSchema):
     discipline = fields.Enum(DisciplineKey, by_value=True, required=True)
     date = CalendarDate(required=True)
     status = fields.Enum(PracticeStatus, by_value=True, required=True)
     series_count = BoundedInteger(1, MAX_SERIES_COUNT, required=True)
-    series = fields.List(
-        fields.Nested(PracticeSeriesSchema),
+    series = BulkList(
+        PracticeSeriesSchema,
+        _dump_series,
         required=True,
         validate=validate.Length(max=MAX_SERIES_COUNT),
     )
