@@ -16,4 +16,4 @@ def post_worker_init(_worker: object) -> None:
     gc.collect()
     gc.freeze()
     # With the default of 700, a response of 2,000 rows starts dozens of collections.
-    gc.set_threshold(20_000)
+    gc.set_threshold(20_000, 2, 2)

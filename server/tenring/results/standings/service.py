@@ -15,7 +15,7 @@ from tenring.tournaments.models import Registration, RegistrationStatus, Tournam
 from tenring.users.models import User
 
 # About 1.3 kB per row, including its JSON.
-MAX_CACHED_ROW_COUNT = 20_000
+MAX_CACHED_ROW_COUNT = 10_000
 
 _cache = StandingsCache(MAX_CACHED_ROW_COUNT)
 
