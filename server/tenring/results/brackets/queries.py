@@ -15,9 +15,10 @@ from tenring.users.models import User
 
 
 def build_bracket(tournament: Tournament) -> dict[str, Any]:
-    matches = db.session.execute(_build_match_statement(), {"tournament_id": tournament.id}).all()
+    rows = db.session.execute(_build_match_statement(), {"tournament_id": tournament.id})
+    matches = [row._asdict() for row in rows]
     placements = []
-    if any(match.winner_id and match.round == match.round_count for match in matches):
+    if any(match["winner_id"] and match["round"] == match["round_count"] for match in matches):
         placements = list_placements_by_id(get_standings_by_id([tournament]))[tournament.id]
     return {
         "standings_version": tournament.standings_version,
