@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../../utils/money';
 import { useCurrentClub } from '../../clubs/hooks';
-import GridCell from '../grid/GridCell';
-import { getFrame, listFreeRows, listSpans } from '../grid/layout';
+import { listFreeRows, listSpans } from '../grid/layout';
 import { isRowSelected } from '../selection';
+import FreeSlotCell from './FreeSlotCell';
 import ReservationCells from './ReservationCells';
 
 /**
@@ -19,22 +19,16 @@ const BookableLane = ({ lane, rows, selection, onToggleSlot }) => {
     ? formatMoney(lane.feeCents, club, { isShort: true })
     : t('grid.free');
 
-  const renderFreeCell = row => {
-    const isSelected = isRowSelected(selection, row);
-    return (
-      <GridCell
-        key={row.startMs}
-        role="checkbox"
-        aria-checked={isSelected}
-        aria-label={`${lane.name}, ${row.label}, ${price}`}
-        variant={isSelected ? 'selected' : 'free'}
-        frame={getFrame([row])}
-        icon={isSelected && 'check'}
-        text={!isSelected && price}
-        onPress={() => onToggleSlot(lane.id, row)}
-      />
-    );
-  };
+  const renderFreeCell = row => (
+    <FreeSlotCell
+      key={row.startMs}
+      lane={lane}
+      row={row}
+      price={price}
+      isSelected={isRowSelected(selection, row)}
+      onToggleSlot={onToggleSlot}
+    />
+  );
 
   return (
     <>
