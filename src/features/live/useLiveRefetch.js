@@ -1,31 +1,43 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../api/connectionSlice';
 import useTournamentRoom from './useTournamentRoom';
 
 export const MIN_REFETCH_INTERVAL_MS = 2000;
+// An event that carries the new data updates the query within this time, which cancels the refetch.
+const MIN_REFETCH_DELAY_MS = 100;
 
 /** Refetches `query` until its `standingsVersion` reaches the last one that the socket announced. */
 const useLiveRefetch = (query, tournamentId) => {
   const { currentData, isFetching, isError, startedTimeStamp, refetch } = query;
   const isOnline = useSelector(selectIsOnline);
-  const [announcedVersions, setAnnouncedVersions] = useState({});
+  // In state, each announcement would render the screen.
+  const announcedVersions = useRef({});
+  const timer = useRef(undefined);
+  const fetchedVersion = currentData?.standingsVersion;
+  const canRefetch = isOnline && !isFetching && !isError;
 
-  // Events from different server workers can arrive out of order.
-  useTournamentRoom(tournamentId, version =>
-    setAnnouncedVersions(versions => ({
-      [tournamentId]: Math.max(versions[tournamentId] ?? 0, version),
-    })),
-  );
+  const scheduleRefetch = useCallback(() => {
+    if (canRefetch && fetchedVersion < announcedVersions.current[tournamentId]) {
+      const delayMs = startedTimeStamp + MIN_REFETCH_INTERVAL_MS - Date.now();
+      timer.current ??= setTimeout(refetch, Math.max(MIN_REFETCH_DELAY_MS, delayMs));
+    }
+  }, [canRefetch, fetchedVersion, refetch, startedTimeStamp, tournamentId]);
 
-  const isStale = currentData?.standingsVersion < announcedVersions[tournamentId];
-  const needsRefetch = isStale && isOnline && !isFetching && !isError;
+  useTournamentRoom(tournamentId, version => {
+    // Events from different server workers can arrive out of order.
+    const latestVersion = Math.max(announcedVersions.current[tournamentId] ?? 0, version);
+    announcedVersions.current = { [tournamentId]: latestVersion };
+    scheduleRefetch();
+  });
 
   useEffect(() => {
-    const delayMs = startedTimeStamp + MIN_REFETCH_INTERVAL_MS - Date.now();
-    const timer = needsRefetch ? setTimeout(refetch, Math.max(0, delayMs)) : undefined;
-    return () => clearTimeout(timer);
-  }, [needsRefetch, refetch, startedTimeStamp]);
+    scheduleRefetch();
+    return () => {
+      clearTimeout(timer.current);
+      timer.current = undefined;
+    };
+  }, [scheduleRefetch]);
 };
 
 export default useLiveRefetch;

@@ -20,7 +20,10 @@ const removeFetchedWrites = (state, kind, { meta, payload }) => {
     write.kind === kind &&
     write.body.tournamentId === tournamentId &&
     write.standingsVersion <= payload.standingsVersion;
-  state.acknowledgedWrites = state.acknowledgedWrites.filter(write => !isFetched(write));
+  // A new array would be persisted even when it is equal.
+  if (state.acknowledgedWrites.some(isFetched)) {
+    state.acknowledgedWrites = state.acknowledgedWrites.filter(write => !isFetched(write));
+  }
 };
 
 const scoringSlice = createSlice({
