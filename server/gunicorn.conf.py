@@ -1,7 +1,7 @@
 import gc
 import os
 
-wsgi_app = "wsgi:app"
+wsgi_app = "tenring.app:create_app()"
 bind = f"{os.environ.get('BIND_ADDRESS', '0.0.0.0')}:{os.environ.get('PORT', '8000')}"
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))

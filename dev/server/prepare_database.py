@@ -5,13 +5,13 @@ import sys
 
 import psycopg
 import redis
-from flask_migrate import upgrade
 from psycopg import sql
 from sqlalchemy import make_url, select
 
 from seed import seed_database
 from tenring.app import create_app
 from tenring.extensions import db
+from tenring.migrations import upgrade_database
 from tenring.users.models import User
 
 
@@ -50,7 +50,7 @@ def main() -> None:
     check_redis()
     create_database(drop_existing="--reset" in sys.argv)
     with create_app().app_context():
-        upgrade()
+        upgrade_database()
         if db.session.scalar(select(User.id).limit(1)) is None:
             seed_database()
             db.session.commit()

@@ -1,6 +1,5 @@
 import os
 from collections.abc import Mapping
-from pathlib import Path
 from typing import Any
 
 from flask import Flask
@@ -15,11 +14,9 @@ from tenring.core import health, links
 from tenring.core.error_handlers import ErrorSchema, init_error_handlers
 from tenring.core.request_logging import init_request_logging
 from tenring.core.task_queue import init_celery
-from tenring.extensions import db, jwt, limiter, mail, migrate, socketio
+from tenring.extensions import db, jwt, limiter, mail, socketio
 from tenring.live.compression import disable_websocket_compression
 from tenring.live.namespace import LiveNamespace
-
-MIGRATION_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
 class TenringApi(Api):  # type: ignore[misc]
@@ -34,7 +31,6 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
 
     init_request_logging(app)
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATION_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)

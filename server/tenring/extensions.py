@@ -3,7 +3,6 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_login import LoginManager
 from flask_mail import Mail
-from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 
@@ -14,5 +13,4 @@ jwt = JWTManager()
 limiter = Limiter(get_remote_address)
 login_manager = LoginManager()
 mail = Mail()
-migrate = Migrate()
 socketio = SocketIO()

@@ -2,13 +2,13 @@ import os
 from uuid import uuid4
 
 import pytest
-from flask_migrate import upgrade
 from sqlalchemy import text
 
 from tenring.app import create_app
 from tenring.config import load_config
 from tenring.core.models import Base
 from tenring.extensions import db, limiter
+from tenring.migrations import upgrade_database
 from tests.support.client import ApiClient
 from tests.support.database import create_temporary_database
 
@@ -37,7 +37,7 @@ def app(tmp_path_factory):
         )
         app.test_client_class = ApiClient
         with app.app_context():
-            upgrade()
+            upgrade_database()
         yield app
 
 
