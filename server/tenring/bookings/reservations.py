@@ -18,7 +18,7 @@ from tenring.bookings.cancellation import (
 from tenring.bookings.models import Booking, CancellationReason, LaneReservation, ReservationKind
 from tenring.bookings.queries import build_overlap_filter
 from tenring.core.errors import ConflictError
-from tenring.core.queries import insert_entities
+from tenring.core.queries import bulk_insert_rows
 from tenring.core.schemas import BaseSchema, Instant
 from tenring.extensions import db
 from tenring.lanes.service import lock_lanes
@@ -79,7 +79,7 @@ def reserve_lanes(
     cancel_bookings_for_club(bookings, CancellationReason.LANE_RESERVED, actor_id)
 
     owner_values = {"kind": kind, "owner_id": owner_id, "title": title}
-    insert_entities(LaneReservation, [vars(period) | owner_values for period in periods])
+    bulk_insert_rows(LaneReservation, [vars(period) | owner_values for period in periods])
 
 
 def release_reservations(

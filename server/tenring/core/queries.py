@@ -1,3 +1,4 @@
+from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
@@ -6,7 +7,7 @@ from sqlalchemy import ARRAY, Select, bindparam, func, insert, literal, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tenring.core.errors import ConflictError, NotFoundError
-from tenring.core.models import Entity
+from tenring.core.models import Base, Entity
 from tenring.extensions import db
 
 EntityT = TypeVar("EntityT", bound=Entity)
@@ -61,7 +62,7 @@ def assign_values(entity: Entity, values: dict[str, object]) -> None:
         setattr(entity, name, value)
 
 
-def insert_entities(model: type[Entity], rows: list[dict[str, Any]]) -> None:
+def bulk_insert_rows(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
     """Insert `rows`, which have the same keys and no `id`, with one array parameter per column.
 
     For hundreds of rows this is faster than `executemany`. A column default is evaluated once.
@@ -69,7 +70,8 @@ def insert_entities(model: type[Entity], rows: list[dict[str, Any]]) -> None:
     if not rows:
         return
     values_by_name = {name: [row[name] for row in rows] for name in rows[0]}
-    values_by_name["id"] = [uuid4() for _ in rows]
+    if issubclass(model, Entity):
+        values_by_name["id"] = [uuid4() for _ in rows]
     columns = [
         func.unnest(literal(values, ARRAY(model.__table__.c[name].type, dimensions=1)))
         for name, values in values_by_name.items()

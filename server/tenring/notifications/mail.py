@@ -8,11 +8,9 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
-from sqlalchemy import insert
-
 from tenring.core.events import queue_task
 from tenring.core.i18n import Locale, translate_text
-from tenring.extensions import db
+from tenring.core.queries import bulk_insert_rows
 from tenring.notifications.models import OutboxMail
 from tenring.notifications.tasks import deliver_mail
 
@@ -63,5 +61,6 @@ def _render_mail(
 
 def _insert_mails(rows: list[dict[str, object]]) -> None:
     if rows:
-        db.session.execute(insert(OutboxMail).values(next_attempt_at=datetime.now(UTC)), rows)
+        now = datetime.now(UTC)
+        bulk_insert_rows(OutboxMail, [row | {"next_attempt_at": now} for row in rows])
         queue_task(deliver_mail)

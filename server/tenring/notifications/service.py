@@ -4,10 +4,11 @@ from datetime import UTC, datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from tenring.core.events import queue_user_event
 from tenring.core.i18n import Locale, translate_text
+from tenring.core.queries import bulk_insert_rows
 from tenring.extensions import db
 from tenring.notifications.mail import queue_bulk_mail
 from tenring.notifications.models import (
@@ -90,8 +91,8 @@ def _write_inbox_entries(notification: Notification, recipients: list[Recipient]
     db.session.add(notification)
     db.session.flush()
     values = {"notification_id": notification.id, "created_at": notification.created_at}
-    db.session.execute(
-        insert(InboxEntry), [{**values, "user_id": recipient.user_id} for recipient in recipients]
+    bulk_insert_rows(
+        InboxEntry, [{**values, "user_id": recipient.user_id} for recipient in recipients]
     )
 
 

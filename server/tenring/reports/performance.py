@@ -1,9 +1,10 @@
 """Average, best and trend per athlete, in points per series within one discipline."""
 
 from enum import StrEnum
+from itertools import groupby
 from typing import Any
 
-from sqlalchemy import CTE, Float, Subquery, cast, func, select
+from sqlalchemy import CTE, Float, Row, Subquery, cast, func, select
 
 from tenring.extensions import db
 from tenring.reports.scope import ReportScope, calculate_rate
@@ -33,24 +34,38 @@ def build_performance_report(scope: ReportScope, source: PerformanceSource) -> d
         .order_by(figures.c.average.desc(), User.name)
     ).all()
     rows = [row for row in all_rows if row.user_id]
+    day_rows = sorted((row for row in all_rows if row.date), key=lambda row: row.date)
+    averages_by_bucket = {
+        bucket: _calculate_average(list(bucket_rows))
+        for bucket, bucket_rows in groupby(day_rows, key=lambda row: scope.get_bucket(row.date))
+    }
 
     return {
         "discipline": rows[0].discipline if rows else scope.discipline,
-        "average": calculate_rate(
-            sum(row.average * row.weight for row in rows), sum(row.weight for row in rows)
-        ),
+        "average": _calculate_average(rows),
         "best": max((row.best for row in rows), default=None),
         "result_count": sum(row.result_count for row in rows),
-        "chart": scope.build_chart({row.bucket: row.average for row in all_rows if row.bucket}),
+        "chart": scope.build_chart(averages_by_bucket),
         "rows": rows,
     }
 
 
+def _calculate_average(rows: list[Row[*tuple[Any, ...]]]) -> float | None:
+    return calculate_rate(
+        sum(row.average * row.weight for row in rows), sum(row.weight for row in rows)
+    )
+
+
 def _select_figures(scope: ReportScope, results: CTE) -> Subquery:
-    """Aggregate `results` in one pass: a row has either a `user_id` or a chart `bucket`."""
-    most_common_discipline = select(func.mode().within_group(results.c.discipline)).correlate(None)
+    """Aggregate `results` in one pass: a row has either a `user_id` or a `date`."""
+    most_common_discipline = (
+        select(results.c.discipline)
+        .group_by(results.c.discipline)
+        .order_by(func.count().desc(), results.c.discipline)
+        .limit(1)
+        .correlate(None)
+    )
     discipline = scope.discipline or most_common_discipline.scalar_subquery()
-    bucket = scope.build_bucket_column(results.c.date)
     weighted_sum = func.sum(results.c.average * results.c.weight)
     day_index = results.c.date - scope.start_date
     trend = func.regr_slope(results.c.average, day_index) * (
@@ -60,7 +75,7 @@ def _select_figures(scope: ReportScope, results: CTE) -> Subquery:
         select(
             results.c.discipline,
             results.c.user_id,
-            bucket,
+            results.c.date,
             func.count().label("result_count"),
             func.sum(results.c.weight).label("weight"),
             cast(weighted_sum / func.sum(results.c.weight), Float).label("average"),
@@ -68,7 +83,7 @@ def _select_figures(scope: ReportScope, results: CTE) -> Subquery:
             trend.label("trend"),
         )
         .where(results.c.discipline == discipline)
-        .group_by(results.c.discipline, func.grouping_sets(results.c.user_id, bucket))
+        .group_by(results.c.discipline, func.grouping_sets(results.c.user_id, results.c.date))
         .subquery()
     )
 

@@ -28,26 +28,27 @@ def get_net_revenue_cents(club: Club, start_date: date, end_date: date) -> int:
 
 
 def build_revenue_report(scope: ReportScope) -> dict[str, Any]:
-    payment_filter = _build_payment_filter(scope)
-    rows = db.session.execute(
+    bucket = scope.build_bucket_column(scope.build_local_date(Payment.captured_at))
+    all_rows = db.session.execute(
         select(
             Payment.purpose,
+            bucket,
             func.count().label("payment_count"),
             func.sum(Payment.amount_cents).label("gross_cents"),
             REFUNDED_CENTS.label("refunded_cents"),
             NET_CENTS.label("net_cents"),
         )
-        .where(payment_filter)
-        .group_by(Payment.purpose)
+        .where(_build_payment_filter(scope))
+        .group_by(func.grouping_sets(Payment.purpose, bucket))
     ).all()
-    bucket = scope.build_bucket_column(scope.build_local_date(Payment.captured_at))
-    amounts = select(bucket, NET_CENTS).where(payment_filter).group_by(bucket)
+    rows = [row for row in all_rows if row.purpose]
+    amounts = {row.bucket: row.net_cents for row in all_rows if row.bucket}
     return {
         "payment_count": sum(row.payment_count for row in rows),
         "gross_cents": sum(row.gross_cents for row in rows),
         "refunded_cents": sum(row.refunded_cents for row in rows),
         "net_cents": sum(row.net_cents for row in rows),
-        "chart": scope.build_chart(dict(db.session.execute(amounts).all()), default=0),
+        "chart": scope.build_chart(amounts, default=0),
         "rows": sorted(rows, key=lambda row: list(PaymentPurpose).index(row.purpose)),
     }
 

@@ -1,6 +1,8 @@
+from typing import Any
+
 from marshmallow import fields
 
-from tenring.core.schemas import BaseSchema, CalendarDate
+from tenring.core.schemas import BaseSchema, BulkList, CalendarDate
 from tenring.disciplines.catalog import DisciplineKey
 from tenring.payments.models import PaymentPurpose
 from tenring.reports.performance import PerformanceSource
@@ -56,12 +58,23 @@ class PerformanceReportRowSchema(AthleteReportRowSchema):
     trend = fields.Float(required=True, allow_none=True)
 
 
+def _dump_performance_row(row: Any) -> dict[str, Any]:
+    return {
+        "userId": str(row.user_id),
+        "name": row.name,
+        "resultCount": row.result_count,
+        "average": row.average,
+        "best": float(row.best),
+        "trend": row.trend,
+    }
+
+
 class PerformanceReportSchema(ReportSchema):
     discipline = fields.Enum(DisciplineKey, by_value=True, required=True, allow_none=True)
     result_count = fields.Integer(required=True)
     average = fields.Float(required=True, allow_none=True)
     best = fields.Float(required=True, allow_none=True)
-    rows = fields.Nested(PerformanceReportRowSchema, many=True, required=True)
+    rows = BulkList(PerformanceReportRowSchema, _dump_performance_row, required=True)
 
 
 class AttendanceFiguresSchema(BaseSchema):

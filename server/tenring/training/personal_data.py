@@ -1,7 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+import orjson
+from sqlalchemy import Text, cast, delete, select
 
 from tenring.clubs.models import Group
 from tenring.extensions import db
@@ -25,9 +26,6 @@ DELETION_POLICIES = {
 
 
 def export_personal_data(user_id: UUID) -> dict[str, Any]:
-    sessions = db.session.scalars(
-        select(PracticeSession).filter_by(user_id=user_id).order_by(PracticeSession.date)
-    )
     feedback = db.session.scalars(
         select(PracticeFeedback)
         .join(PracticeSession)
@@ -42,7 +40,7 @@ def export_personal_data(user_id: UUID) -> dict[str, Any]:
     drills = db.session.scalars(select(Drill).filter_by(author_id=user_id))
     assignments = db.session.scalars(select(DrillAssignment).filter_by(user_id=user_id))
     return {
-        "practiceSessions": PracticeSessionSchema(many=True).dump(sessions),
+        "practiceSessions": _encode_sessions(user_id),
         "practiceFeedback": [
             {"sessionId": str(entry.session_id), "author": entry.author.name, "body": entry.body}
             for entry in feedback
@@ -56,6 +54,19 @@ def export_personal_data(user_id: UUID) -> dict[str, Any]:
             many=True, only=("title", "due_on", "done_at")
         ).dump(assignments),
     }
+
+
+def _encode_sessions(user_id: UUID) -> list[orjson.Fragment]:
+    """Decode and encode one session at a time: years of shots would take 40 MB as objects."""
+    schema = PracticeSessionSchema()
+    columns = [PracticeSession.__table__.c[name] for name in schema.fields if name != "series"]
+    rows = db.session.execute(
+        select(*columns, cast(PracticeSession.series, Text))
+        .where(PracticeSession.user_id == user_id)
+        .order_by(PracticeSession.date)
+    )
+    sessions = (row._asdict() | {"series": orjson.loads(row.series)} for row in rows)
+    return [orjson.Fragment(orjson.dumps(schema.dump(session))) for session in sessions]
 
 
 def delete_personal_data(user_id: UUID) -> None:

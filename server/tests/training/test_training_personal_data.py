@@ -1,5 +1,4 @@
-import json
-
+import orjson
 import pytest
 
 from tenring.training.models import PracticeFeedback
@@ -20,7 +19,7 @@ def create_history(database, club, athlete, group):
 
 
 def list_exported_sections(user):
-    exported = json.loads(json.dumps(export_personal_data(user.id)))
+    exported = orjson.loads(orjson.dumps(export_personal_data(user.id)))
     return [name for name, entries in exported.items() if entries]
 
 

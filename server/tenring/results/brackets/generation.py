@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from tenring.core.errors import ConflictError, InvalidInputError
-from tenring.core.queries import insert_entities
+from tenring.core.queries import bulk_insert_rows
 from tenring.extensions import db
 from tenring.results.brackets.models import Match, MatchResult
 from tenring.results.brackets.scheduling import release_match_lanes
@@ -108,4 +108,4 @@ def _insert_matches(tournament: Tournament, matches: list[Match]) -> None:
         }
         for match in matches
     ]
-    insert_entities(Match, rows)
+    bulk_insert_rows(Match, rows)

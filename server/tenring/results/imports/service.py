@@ -2,9 +2,10 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import update
 
 from tenring.core.i18n import translate_text
+from tenring.core.queries import bulk_insert_rows
 from tenring.extensions import db
 from tenring.results.imports.plan import AthletePlan, ImportPlan
 from tenring.results.imports.records import AthleteRecord
@@ -116,4 +117,4 @@ def _write_scores(
         for registration, athlete in athletes.items()
         for series, value in athlete.changed_values.items()
     ]
-    db.session.execute(insert(ScoreEntry).execution_options(render_nulls=True), rows)
+    bulk_insert_rows(ScoreEntry, rows)
