@@ -14,9 +14,15 @@ from tenring.notifications.service import send_notification
 NOTIFICATION_INTERVAL_MINUTES = 60
 
 
-def queue_thread_event(thread: Thread, user_ids: Iterable[UUID]) -> None:
+def queue_thread_event(
+    thread: Thread, user_ids: Iterable[UUID], *, is_new_message: bool = False
+) -> None:
     """The event has no content: the app refetches, which checks the reader's access again."""
-    payload = {"clubId": str(thread.club_id), "threadId": str(thread.id)}
+    payload = {
+        "clubId": str(thread.club_id),
+        "threadId": str(thread.id),
+        "isNewMessage": is_new_message,
+    }
     queue_user_event("thread.changed", payload, user_ids)
 
 
@@ -26,7 +32,7 @@ def publish_message(message: Message, participant_ids: set[UUID]) -> None:
     recipient_ids = participant_ids
     if thread.kind is ThreadKind.GROUP:
         recipient_ids = participant_ids - list_blocker_ids(message.sender_id)
-    queue_thread_event(thread, recipient_ids)
+    queue_thread_event(thread, recipient_ids, is_new_message=True)
 
     if kind := _find_notification_kind(message):
         muted_ids = db.session.scalars(

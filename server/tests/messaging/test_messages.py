@@ -217,3 +217,12 @@ def test_muted_thread_updates_without_notification(client, group_thread, coach, 
     send_message(client, group_thread, coach)
 
     assert list_event_names(socket) == ["thread.changed"]
+
+
+def test_thread_event_distinguishes_new_message_from_deletion(client, group_thread, coach):
+    socket = client.connect_socket(coach)
+
+    message_id = send_message(client, group_thread, coach).json["id"]
+    client.delete(f"/messages/{message_id}", user=coach)
+
+    assert [event["args"][0]["isNewMessage"] for event in socket.get_received()] == [True, False]
