@@ -59,6 +59,7 @@ const MessageList = ({ threadId, query, emptyState }) => {
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         initialNumToRender={INITIAL_ITEM_COUNT}
+        windowSize={7}
         ListFooterComponent={
           query.isFetchingNextPage ? <ActivityIndicator color={colors.accentText} /> : null
         }
