@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import ScalarSelect, Subquery, func, select, true
 
 from tenring.clubs.models import Club, Group, GroupMember
 from tenring.disciplines.catalog import DisciplineKey
@@ -107,37 +108,24 @@ def _list_absences(group: Group) -> list[AttentionItem]:
 
 
 def _list_score_changes(today: date, user_ids: list[UUID]) -> list[AttentionItem]:
-    """List falling averages and new personal bests, from one pass over the sessions."""
-    recency_rank = func.row_number().over(
-        partition_by=(PracticeSession.user_id, PracticeSession.discipline),
-        order_by=(PracticeSession.date.desc(), PracticeSession.created_at.desc()),
-    )
-    sessions = (
+    """List falling averages and new personal bests."""
+    is_new = PracticeSession.date >= today - PERSONAL_BEST_MAX_AGE
+    histories = (
         select(
             PracticeSession.user_id,
             PracticeSession.discipline,
-            PracticeSession.date,
-            SESSION_AVERAGE_TENTHS.label("average"),
-            recency_rank.label("rank"),
+            func.count().label("session_count"),
+            func.max(PracticeSession.date).label("last_date"),
+            func.max(SESSION_AVERAGE_TENTHS).filter(is_new).label("new_best"),
+            func.max(SESSION_AVERAGE_TENTHS).filter(~is_new).label("previous_best"),
         )
         .where(PracticeSession.user_id.in_(user_ids), IS_COMPARABLE_SESSION)
+        .group_by(PracticeSession.user_id, PracticeSession.discipline)
         .subquery()
-        .c
     )
-    is_new = sessions.date >= today - PERSONAL_BEST_MAX_AGE
-    is_baseline = (sessions.rank - RECENT_SESSION_COUNT).between(1, BASELINE_SESSION_COUNT)
-    recent_average = func.avg(sessions.average).filter(sessions.rank <= RECENT_SESSION_COUNT)
-    rows = db.session.execute(
-        select(
-            sessions.user_id,
-            sessions.discipline,
-            func.count().label("session_count"),
-            func.max(sessions.date).label("last_date"),
-            (func.avg(sessions.average).filter(is_baseline) - recent_average).label("drop"),
-            func.max(sessions.average).filter(is_new).label("new_best"),
-            func.max(sessions.average).filter(~is_new).label("previous_best"),
-        ).group_by(sessions.user_id, sessions.discipline)
-    )
+    recent = _select_latest_average(histories, 0, RECENT_SESSION_COUNT)
+    baseline = _select_latest_average(histories, RECENT_SESSION_COUNT, BASELINE_SESSION_COUNT)
+    rows = db.session.execute(select(histories, (baseline - recent).label("drop")))
 
     items = []
     for row in rows:
@@ -150,6 +138,24 @@ def _list_score_changes(today: date, user_ids: list[UUID]) -> list[AttentionItem
             kind = AttentionKind.PERSONAL_BEST
             items.append(AttentionItem(kind, row.user_id, row.discipline, round(row.new_best)))
     return items
+
+
+def _select_latest_average(histories: Subquery, offset: int, limit: int) -> ScalarSelect[Any]:
+    """Average `limit` sessions of each history, after skipping the newest `offset`."""
+    sessions = (
+        select(SESSION_AVERAGE_TENTHS.label("average"))
+        .where(
+            PracticeSession.user_id == histories.c.user_id,
+            PracticeSession.discipline == histories.c.discipline,
+            IS_COMPARABLE_SESSION,
+        )
+        .order_by(PracticeSession.date.desc(), PracticeSession.created_at.desc())
+        .offset(offset)
+        .limit(limit)
+        .correlate(histories)
+        .subquery()
+    )
+    return select(func.avg(sessions.c.average)).scalar_subquery()
 
 
 def _list_overdue_drills(club: Club, user_ids: list[UUID]) -> list[AttentionItem]:

@@ -9,6 +9,7 @@ from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import and_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from tenring.clubs.models import Club
 from tenring.eligibility.models import WaiverSignature, WaiverTemplate
@@ -76,12 +77,14 @@ def get_waivers_by_athlete(
         select(WaiverTemplate, WaiverSignature)
         .outerjoin(WaiverSignature, is_relevant_signature)
         .where(WaiverTemplate.club_id == club_id, is_selected)
+        .ext(distinct_on(WaiverTemplate.created_at, WaiverTemplate.id, WaiverSignature.user_id))
         .order_by(
             WaiverTemplate.created_at,
             WaiverTemplate.id,
-            WaiverSignature.version,
-            WaiverSignature.signed_on,
-            WaiverSignature.created_at,
+            WaiverSignature.user_id,
+            WaiverSignature.version.desc(),
+            WaiverSignature.signed_on.desc(),
+            WaiverSignature.created_at.desc(),
         )
     ).all()
     templates = dict.fromkeys(template for template, _ in rows)
