@@ -44,7 +44,9 @@ def fetch_desk_page(
         select(func.count(User.id), func.count().filter(is_checked_in)).where(is_listed)
     ).one()
 
-    statement = select(User).where(is_listed, User.name.icontains(search, autoescape=True))
+    statement = select(User).where(is_listed)
+    if search:
+        statement = statement.where(User.name.icontains(search, autoescape=True))
     if arrival is ArrivalFilter.CHECKED_IN:
         statement = statement.where(is_checked_in)
     elif arrival is ArrivalFilter.EXPECTED:
