@@ -27,6 +27,7 @@ html {
   display: grid;
   place-items: center;
   height: 100%;
+  overflow: hidden;
   background: #d9dce1;
 }
 
