@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMembershipMutation } from '../../../api';
-import { ChipField, DateField, FormScreen, useApiForm, useToast } from '../../../components';
-import ChoiceField from '../../../components/forms/ChoiceField';
+import {
+  ChipField,
+  ChoiceField,
+  DateField,
+  FormScreen,
+  useApiForm,
+  useToast,
+} from '../../../components';
 import { yup } from '../../../utils/validation';
 import { listRoleOptions, rolesSchema } from '../roles';
 

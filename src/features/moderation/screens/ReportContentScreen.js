@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useReportContentMutation } from '../../../api';
-import { Banner, FormScreen, TextField, useApiForm, useToast } from '../../../components';
-import ChoiceField from '../../../components/forms/ChoiceField';
+import {
+  Banner,
+  ChoiceField,
+  FormScreen,
+  TextField,
+  useApiForm,
+  useToast,
+} from '../../../components';
 import { yup } from '../../../utils/validation';
 
 const MAX_NOTE_LENGTH = 500;

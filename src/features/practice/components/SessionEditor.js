@@ -10,8 +10,8 @@ import {
   ListRow,
   Screen,
   UnderlineTabs,
+  useIsShortScreen,
 } from '../../../components';
-import useIsShortScreen from '../../../components/layout/useIsShortScreen';
 import useKeepAwake from '../../../services/useKeepAwake';
 import { spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChipBar, StatStrip, Text } from '../../../components';
-import TrendChart from '../../../components/charts/TrendChart';
+import { Card, ChipBar, StatStrip, Text, TrendChart } from '../../../components';
 import { sumValues } from '../../../utils/arrays';
 import { formatDate } from '../../../utils/dates';
 import { formatDecimal } from '../../../utils/numbers';
