@@ -68,6 +68,21 @@ def test_replayed_save_creates_one_session(client, athlete):
 
 
 @pytest.mark.parametrize(
+    ("entered_at", "expected_text"),
+    [
+        ("2027-07-02T18:59:00Z", "superseded series_tenths=[990]"),
+        ("2027-07-02T19:01:00Z", "replaced series_tenths=[1034]"),
+    ],
+)
+def test_discarded_scores_are_logged(client, athlete, caplog, entered_at, expected_text):
+    session_id = save_session(client, athlete, series=[build_series(103.4)]).json["id"]
+
+    save_session(client, athlete, session_id, series=[build_series(99)], enteredAt=entered_at)
+
+    assert expected_text in caplog.text
+
+
+@pytest.mark.parametrize(
     ("entered_at", "expected_notes"),
     [("2027-07-02T18:59:00Z", "first"), ("2027-07-02T19:01:00Z", "second")],
 )

@@ -19,7 +19,7 @@ from tenring.lanes.models import Lane
 from tenring.lanes.service import list_lanes
 from tenring.notifications.models import NotificationCategory
 from tenring.notifications.service import send_notification
-from tenring.training.models import PracticeFeedback, PracticeSession, PracticeStatus
+from tenring.training.models import PracticeFeedback, PracticeSession, PracticeStatus, Series
 from tenring.training.practice.validation import validate_practice_series
 from tenring.training.statistics import IS_COMPARABLE_SESSION
 
@@ -81,13 +81,11 @@ def save_session(
 
     entered_at = clamp_to_now(entered_at)
     if session and entered_at < session.entered_at:
-        logger.info(
-            "session_id=%s ignored superseded series_tenths=%s with entered_at=%s",
-            session_id,
-            [series["score_tenths"] for series in content["series"]],
-            entered_at,
-        )
+        _log_discarded_series(session_id, "superseded", content["series"], entered_at)
         return session
+    # An ongoing session is replaced by every shot.
+    if session and session.status is PracticeStatus.FINISHED:
+        _log_discarded_series(session_id, "replaced", session.series, session.entered_at)
 
     session = session or PracticeSession(id=session_id, user_id=user_id)
     if lane_id != session.lane_id:
@@ -163,4 +161,17 @@ def _find_club_lane_id(user_id: UUID, lane_id: UUID | None) -> UUID | None:
         select(Lane.id)
         .join(Membership, Membership.club_id == Lane.club_id)
         .where(Lane.id == lane_id, Membership.user_id == user_id)
+    )
+
+
+def _log_discarded_series(
+    session_id: UUID, reason: str, discarded_series: list[Series], entered_at: datetime
+) -> None:
+    series_tenths = [series["score_tenths"] for series in discarded_series]
+    logger.info(
+        "session_id=%s %s series_tenths=%s with entered_at=%s",
+        session_id,
+        reason,
+        series_tenths,
+        entered_at,
     )
