@@ -22,8 +22,8 @@ class Locale(StrEnum):
     SPANISH = "es"
 
 
-def get_request_locale() -> Locale:
-    return Locale(request.accept_languages.best_match(list(Locale), default=Locale.ENGLISH))
+def get_request_locale(default: Locale = Locale.ENGLISH) -> Locale:
+    return Locale(request.accept_languages.best_match(list(Locale), default=default))
 
 
 def translate_text(key: str, locale: Locale, **parameters: object) -> str:

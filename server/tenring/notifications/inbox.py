@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, delete, func, select, update
 
 from tenring.core.errors import NotFoundError
+from tenring.core.i18n import Locale
 from tenring.core.pagination import Page, fetch_page
 from tenring.extensions import db
 from tenring.notifications.models import InboxEntry, Notification
@@ -13,15 +14,15 @@ from tenring.users.models import User
 NOTIFICATION_LIFETIME = timedelta(days=90)
 
 
-def build_inbox_query(user: User) -> Select[*tuple[Any, ...]]:
+def build_inbox_query(user: User, locale: Locale) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Notification.id,
             Notification.club_id,
             Notification.category,
             Notification.link,
-            Notification.titles[user.locale.value].astext.label("title"),
-            Notification.bodies[user.locale.value].astext.label("body"),
+            Notification.titles[locale.value].astext.label("title"),
+            Notification.bodies[locale.value].astext.label("body"),
             InboxEntry.created_at,
             InboxEntry.is_read,
         )
@@ -30,10 +31,10 @@ def build_inbox_query(user: User) -> Select[*tuple[Any, ...]]:
     )
 
 
-def list_notifications(user: User, cursor: str | None, limit: int) -> Page:
+def list_notifications(user: User, locale: Locale, cursor: str | None, limit: int) -> Page:
     sort_columns = [InboxEntry.created_at, InboxEntry.notification_id]
     return fetch_page(
-        build_inbox_query(user), sort_columns, cursor=cursor, limit=limit, descending=True
+        build_inbox_query(user, locale), sort_columns, cursor=cursor, limit=limit, descending=True
     )
 
 

@@ -26,7 +26,8 @@ DELETION_POLICIES = {
 
 
 def export_personal_data(user_id: UUID) -> dict[str, Any]:
-    inbox_query = build_inbox_query(get_entity(User, user_id)).order_by(InboxEntry.created_at)
+    user = get_entity(User, user_id)
+    inbox_query = build_inbox_query(user, user.locale).order_by(InboxEntry.created_at)
     return {
         "inbox": NotificationSchema(many=True).dump(db.session.execute(inbox_query)),
         "preferences": NotificationPreferenceSchema(many=True).dump(list_preferences(user_id)),

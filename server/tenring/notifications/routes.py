@@ -5,6 +5,7 @@ from flask_login import login_required
 
 from tenring.core.blueprint import ApiBlueprint
 from tenring.core.events import commit_and_publish
+from tenring.core.i18n import get_request_locale
 from tenring.core.pagination import Page, PageQuerySchema
 from tenring.notifications import inbox, preferences
 from tenring.notifications.models import NotificationPreference
@@ -25,7 +26,8 @@ blueprints = [blueprint]
 @blueprint.response(200, NotificationPageSchema)
 def list_notifications(cursor: str | None, limit: int) -> Page:
     """List the caller's inbox in the caller's language, newest first."""
-    return inbox.list_notifications(current_user, cursor, limit)
+    locale = get_request_locale(default=current_user.locale)
+    return inbox.list_notifications(current_user, locale, cursor, limit)
 
 
 @blueprint.route("/notifications/summary")

@@ -37,6 +37,15 @@ def test_inbox_follows_current_language(client):
     assert client.get("/notifications", user=user).json["items"][0]["title"] == GERMAN_TITLE
 
 
+def test_inbox_prefers_language_of_requesting_phone(client):
+    user = UserFactory()
+    send_example_notification(user)
+
+    response = client.get("/notifications", user=user, headers={"Accept-Language": "de"})
+
+    assert response.json["items"][0]["title"] == GERMAN_TITLE
+
+
 def test_inbox_statement_count_is_independent_of_entry_count(client):
     user = UserFactory()
     send_example_notification(user)
