@@ -56,8 +56,6 @@ def _load_database_config(database_url: str) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "hide_parameters": True,
-            # The cache grows to 1.5 times this size; the default of 500 costs tens of megabytes.
-            "query_cache_size": 250,
             "json_deserializer": orjson.loads,
             # JIT compilation takes longer than any query that this server runs. The default
             # random_page_cost assumes a spinning disk and prefers scanning whole tables.
