@@ -99,5 +99,5 @@ def create_own_values(user):
         "own_refresh_token": tokens.refresh_token,
         "own_image": UploadFactory(owner_id=user.id, content_type="image/png").id,
         "own_pdf": UploadFactory(owner_id=user.id).id,
-        "own_notification": list_notifications(user, cursor=None, limit=1).items[0].id,
+        "own_notification": list_notifications(user, user.locale, cursor=None, limit=1).items[0].id,
     }
